@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
+
+export const webAddressSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+  .max(2048);
+
+export const streamAddressSchema = z.object({
+  url: webAddressSchema,
+  bitrateKbps: z.int().positive().optional(),
+  codec: text(20).optional(),
+});
+export type StreamAddress = z.infer<typeof streamAddressSchema>;
+
+export const stationSchema = z.object({
+  // A comma would split the id in `GET /stations?ids=`.
+  id: text(100).regex(/^[^,]*$/, 'must not contain a comma'),
+  source: z.enum(['curated', 'world']),
+  name: text(200),
+  streamUrl: webAddressSchema,
+  logoUrl: webAddressSchema.optional(),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'must be a two-letter country code'),
+  genres: z.array(text(50).toLowerCase()).max(20),
+  city: text(100).optional(),
+  bitrateKbps: z.int().positive().optional(),
+  codec: text(20).optional(),
+  rank: z.int().positive().optional(),
+  producerEmail: z.email().optional(),
+  producerPhone: text(40).optional(),
+  stationEmail: z.email().optional(),
+  region: text(100).optional(),
+  alternateStreams: z.array(streamAddressSchema).max(10).optional(),
+});
+export type Station = z.infer<typeof stationSchema>;
