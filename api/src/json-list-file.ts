@@ -1,0 +1,77 @@
+import { readFile, stat } from 'node:fs/promises';
+import { getSystemErrorMap } from 'node:util';
+import type { z } from 'zod';
+import { parseEntry } from './list-entry';
+import { OperatorError } from './operator-error';
+
+const MAX_FILE_BYTES = 20_000_000;
+const MAX_ENTRIES = 20_000;
+const MAX_PROBLEMS_NAMED = 100;
+
+export interface JsonListFormat<T> {
+  /** What the file is to the operator, as in "Cannot read the station list". */
+  what: string;
+  schema: z.ZodType<T>;
+  /** The field that names an entry. It must be unique: a repeat is skipped. */
+  idField: keyof T & string;
+}
+
+/**
+ * Reads an operator's JSON array. A file that cannot be used at all is an OperatorError;
+ * a bad entry is skipped and named through `log`, and the rest is returned.
+ */
+export async function readJsonList<T>(
+  file: string,
+  { what, schema, idField }: JsonListFormat<T>,
+  log: (line: string) => void,
+): Promise<T[]> {
+  const unusable = (cause: string): OperatorError =>
+    new OperatorError(`Cannot read the ${what} ${file}: ${cause}.`);
+  const entries = await readArray(file).catch((error: Error) => {
+    throw unusable(describe(error));
+  });
+
+  const byId = new Map<unknown, T>();
+  const problems: string[] = [];
+  entries.forEach((entry, index) => {
+    const parsed = parseEntry(schema, entry);
+    if (parsed.ok && !byId.has(parsed.value[idField])) {
+      byId.set(parsed.value[idField], parsed.value);
+      return;
+    }
+    const problem = parsed.ok ? `an earlier entry has the same ${idField}` : parsed.problem;
+    problems.push(`entry ${index + 1}${nameOf(entry, idField)}: ${problem}`);
+  });
+
+  if (byId.size === 0 && problems.length > 0) throw unusable(`no entry is valid; ${problems[0]}`);
+  for (const problem of problems.slice(0, MAX_PROBLEMS_NAMED)) log(`${file}: skipped ${problem}`);
+  if (problems.length > MAX_PROBLEMS_NAMED) {
+    log(`${file}: skipped ${problems.length - MAX_PROBLEMS_NAMED} more entries`);
+  }
+  return [...byId.values()];
+}
+
+async function readArray(file: string): Promise<unknown[]> {
+  const info = await stat(file);
+  if (!info.isFile()) throw new Error('it is not a file');
+  if (info.size > MAX_FILE_BYTES) throw new Error(`it is over ${MAX_FILE_BYTES / 1e6} MB`);
+
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+  if (text.trim() === '') throw new Error('it is empty');
+  const content: unknown = JSON.parse(text);
+  if (!Array.isArray(content)) throw new Error('it must hold a JSON array, [ ... ]');
+  if (content.length > MAX_ENTRIES) throw new Error(`it has over ${MAX_ENTRIES} entries`);
+  return content;
+}
+
+function describe(error: NodeJS.ErrnoException): string {
+  if (error instanceof SyntaxError) return `it is not valid JSON (${error.message})`;
+  if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') return 'save it as UTF-8';
+  return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
+}
+
+function nameOf(entry: unknown, idField: string): string {
+  const fields = Object(entry) as Record<string, unknown>;
+  const name = fields[idField] || fields.name;
+  return typeof name === 'string' ? ` (${JSON.stringify(name.slice(0, 60))})` : '';
+}
