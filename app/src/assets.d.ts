@@ -1,0 +1,5 @@
+// Metro turns an imported asset into a reference that the Expo modules accept as a source.
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,16 @@
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import type { OutputReading } from './radio-output';
+
+export type StreamCondition = Exclude<OutputReading['condition'], 'resumed'>;
+
+/** How one platform's player behaves, where the three differ. */
+export interface PlayerTraits {
+  /** Timers can't be trusted with the screen off, so a silent clip's events serve as ticks. */
+  ticksFromSilence: boolean;
+  /** `replace` keeps the intent to play, and with it a pause that sent no event. */
+  replaceKeepsIntent: boolean;
+  /** How long a pause must last to be one: it also shows just before an error or the end arrives. */
+  pauseSettlesMs: number;
+  /** `reportedFailure`: an error or the end has arrived since the source was set. */
+  condition(player: AudioPlayer, status: AudioStatus, reportedFailure: boolean): StreamCondition;
+}

@@ -1,0 +1,19 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { openVersionedDatabase } from './database';
+
+// Released entries never change: a new format is a new entry.
+const MIGRATIONS = [
+  `CREATE TABLE favourites (
+     stationId TEXT PRIMARY KEY,
+     addedAt TEXT NOT NULL,
+     position INTEGER NOT NULL,
+     station TEXT NOT NULL
+   )`,
+];
+
+export type UserDatabase = Promise<SQLiteDatabase>;
+
+/** What the listener made. It has a file of its own, so that a cache can be thrown away. */
+export function openUserDatabase(): UserDatabase {
+  return openVersionedDatabase('user.db', MIGRATIONS);
+}

@@ -1,0 +1,61 @@
+import { commonText } from './common';
+import { defineText } from './language';
+
+export const playerText = defineText(
+  {
+    play: 'Play',
+    pause: 'Pause',
+    stop: 'Stop',
+    next: 'Next station',
+    previous: 'Previous station',
+    openNowPlaying: 'Open Now Playing',
+    nowPlaying: 'Now Playing',
+    nothingPlaying: 'Nothing is playing. Choose a station to begin.',
+    chooseStation: 'Choose a station',
+    watchVideo: 'Watch video',
+    live: 'Live',
+    retrying: (attempt: number) => `Retrying (${attempt} of 3)…`,
+    status: {
+      connecting: 'Connecting…',
+      stalled: 'Buffering…',
+      offline: commonText.en.offline,
+      unavailable: 'Station unavailable',
+      listUnavailable: 'No station in this list is available',
+      paused: 'Paused',
+    },
+  },
+  {
+    play: 'Αναπαραγωγή',
+    pause: 'Παύση',
+    stop: 'Διακοπή',
+    next: 'Επόμενος σταθμός',
+    previous: 'Προηγούμενος σταθμός',
+    openNowPlaying: 'Άνοιγμα του «Παίζει τώρα»',
+    nowPlaying: 'Παίζει τώρα',
+    nothingPlaying: 'Δεν παίζει τίποτα. Διαλέξτε έναν σταθμό για να ξεκινήσετε.',
+    chooseStation: 'Διαλέξτε σταθμό',
+    watchVideo: 'Δείτε το βίντεο',
+    live: 'Ζωντανά',
+    retrying: (attempt) => `Νέα προσπάθεια (${attempt} από 3)…`,
+    status: {
+      connecting: 'Σύνδεση…',
+      stalled: 'Φόρτωση…',
+      offline: commonText.el.offline,
+      unavailable: 'Μη διαθέσιμος σταθμός',
+      listUnavailable: 'Κανένας σταθμός της λίστας δεν είναι διαθέσιμος',
+      paused: 'Σε παύση',
+    },
+  },
+);
+
+export type PlayerText = typeof playerText.en;
+type Phase = keyof PlayerText['status'] | 'retrying' | 'playing' | 'idle';
+
+/** What to say in place of the song. Undefined while all is well. */
+export function statusLine(
+  { phase, retry }: { phase: Phase; retry: number },
+  text: PlayerText,
+): string | undefined {
+  if (phase === 'playing' || phase === 'idle') return undefined;
+  return phase === 'retrying' ? text.retrying(retry) : text.status[phase];
+}
