@@ -1,0 +1,1 @@
+export { NowPlayingScreen as default } from '@/features/player/now-playing-screen';

@@ -1,0 +1,29 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ServicesContext } from '@/core/use-services';
+import { AppearanceProvider } from './appearance-provider';
+import { createServices } from './create-services';
+import { RootStack } from './root-stack';
+
+export function AppShell(): ReactNode {
+  const [{ services, dispose }] = useState(createServices);
+  const [queries] = useState(
+    // The system's network flag never blocks a request, and a failure shows at once.
+    () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } }),
+  );
+  // Android unmounts the app when it is swiped away, which has to stop the sound.
+  useEffect(() => dispose, [dispose]);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queries}>
+        <AppearanceProvider>
+          <ActionSheetProvider>
+            <RootStack />
+          </ActionSheetProvider>
+        </AppearanceProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

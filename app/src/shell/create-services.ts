@@ -1,0 +1,69 @@
+import { AppState } from 'react-native';
+import { Catalogue } from '@/core/repositories/catalogue';
+import { Favourites } from '@/core/repositories/favourites';
+import { Emitter } from '@/core/services/emitter';
+import { Backend } from '@/core/services/network/backend';
+import { createStationAccess } from '@/core/services/network/create-station-access';
+import { watchNetwork } from '@/core/services/network/watch-network';
+import { createRadio } from '@/core/services/playback/create-radio';
+import { rememberLastStation } from '@/core/services/playback/last-station';
+import { Settings } from '@/core/services/settings';
+import { SoundFocus } from '@/core/services/sound-focus';
+import { Toasts } from '@/core/services/toasts';
+import type { Traffic } from '@/core/services/traffic';
+import { DeviceCache } from '@/core/storage/device-cache';
+import { KeyValueStore } from '@/core/storage/key-value';
+import { openUserDatabase } from '@/core/storage/user-database';
+import type { Services } from '@/core/use-services';
+
+export interface RunningServices {
+  services: Services;
+  dispose(): void;
+}
+
+/** Keep constructors cheap: all of this runs before Home is drawn. */
+export function createServices(): RunningServices {
+  const memory = new KeyValueStore('cache');
+  const cache = new DeviceCache(memory);
+  const database = openUserDatabase();
+  const settings = new Settings(new KeyValueStore('settings'));
+  const backend = new Backend();
+  const network = watchNetwork(backend);
+  const access = createStationAccess(backend);
+  const soundFocus = new SoundFocus();
+  const traffic: Traffic = new Emitter();
+  const toasts = new Toasts();
+
+  const catalogue = new Catalogue(backend, cache);
+  const favourites = new Favourites(database, catalogue);
+  const radio = createRadio({ backend, network, access, settings, soundFocus, traffic, memory });
+  const { playback, titles } = radio;
+  rememberLastStation(playback, catalogue, memory);
+
+  const freshenCatalogue = (): void => void catalogue.refreshIfStale();
+  freshenCatalogue();
+  network.store.subscribe(({ online }, before) => online && !before.online && freshenCatalogue());
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') freshenCatalogue();
+  });
+
+  return {
+    services: {
+      backend,
+      catalogue,
+      favourites,
+      network,
+      playback,
+      settings,
+      soundFocus,
+      titles,
+      toasts,
+      traffic,
+    },
+    dispose() {
+      appState.remove();
+      radio.dispose();
+      network.dispose();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppTheme } from '@/theme/theme';
+import { ToastHost } from '@/views/toast-host';
+
+export function RootStack(): ReactNode {
+  const { colors, dark } = useAppTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.surface }}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
+      />
+      <ToastHost />
+    </View>
+  );
+}
