@@ -45,6 +45,8 @@ export function sharePerformer(heard: Credit, known: Credit): boolean {
   return heard.some(
     (heardName) =>
       namesOnly(heardName, known) ||
+      // "ACDC" for "AC/DC", which reads as two names.
+      sameWord(inOneWord(heardName), inOneWord(known.flat())) ||
       known.some(
         (name) =>
           // A full name is proof enough, whatever stands beside it.

@@ -54,12 +54,24 @@ export function isNote({ text }: Segment): boolean {
   );
 }
 
-/** The words that may be a song's name in a segment, from the fullest reading to the barest. */
-export function nameReadings({ text, fullText }: Segment): string[][] {
-  const texts = [fullText, text, text.replace(GUESTS, '')];
-  const readings = texts.flatMap((reading) =>
-    [reading, reading.replace(TRACK_NUMBER, '')].map(splitWords),
+/** The words that may be a library song's name, from the fullest reading to the barest. */
+export function nameReadings(segment: Segment): string[][] {
+  return distinctReadings(nameTexts(segment));
+}
+
+/** The same for a radio title, where a track number may come first. */
+export function heardNameReadings(segment: Segment): string[][] {
+  return distinctReadings(
+    nameTexts(segment).flatMap((text) => [text, text.replace(TRACK_NUMBER, '')]),
   );
+}
+
+function nameTexts({ text, fullText }: Segment): string[] {
+  return [fullText, text, text.replace(GUESTS, '')];
+}
+
+function distinctReadings(texts: string[]): string[][] {
+  const readings = [...new Set(texts)].map(splitWords);
   const distinct = new Map(
     [...readings, ...readings.map(withoutVersion)].map((words) => [words.join(' '), words]),
   );

@@ -2,7 +2,14 @@ import { type Credit, namesOnly, readCredit, sharePerformer } from './artist-cre
 import { fold } from './fold';
 import { Lexicon } from './lexicon';
 import { Likeness } from './likeness';
-import { isNote, nameReadings, type Segment, splitSegments, toSegment } from './radio-title';
+import {
+  heardNameReadings,
+  isNote,
+  nameReadings,
+  type Segment,
+  splitSegments,
+  toSegment,
+} from './radio-title';
 import { Spelling } from './spelling';
 import { MAX_TEXT_LENGTH } from './words';
 
@@ -59,7 +66,7 @@ export class SongIndex<T extends { artist: string; title: string }> {
   private findNamed(name: Segment, artists: Segment[]): T | undefined {
     const heard = artists.flatMap(({ text }) => readCredit(text));
     if (heard.length === 0) return undefined;
-    for (const words of nameReadings(name)) {
+    for (const words of heardNameReadings(name)) {
       const song = this.findTitled(words, (known) => sharePerformer(heard, known));
       if (song) return song;
     }
@@ -68,7 +75,7 @@ export class SongIndex<T extends { artist: string; title: string }> {
 
   /** "ΒΑΡΔΗΣ ΘΑ ΕΚΡΑΓΩ": every word must belong to the artist or to the song. */
   private findUnseparated(segment: Segment): T | undefined {
-    for (const words of nameReadings(segment)) {
+    for (const words of heardNameReadings(segment)) {
       for (let count = 1; count <= MAX_ARTIST_WORDS && count < words.length; count += 1) {
         const song =
           this.findSplit(words.slice(0, count), words.slice(count)) ??
