@@ -1,0 +1,33 @@
+import { OperatorError } from '@greek-radio/api/operator-error';
+import { readSettings, type Settings } from '@greek-radio/api/settings';
+import { Command } from 'commander';
+import { COMMANDS } from '../../scripts/launch/usage.js';
+import { startDemo } from './demo';
+import type { Installation } from './installation';
+import { startApp, startBackendAlone } from './servers';
+import { runUntilStopped } from './until-stopped';
+
+const DEMO_PORT = 8090;
+
+/** Runs one command to its end, and gives the exit code. */
+export async function main(args: string[], installation: Installation): Promise<number> {
+  const settings = (port?: number): Settings =>
+    readSettings(process.env, { bundledDataDir: installation.dataDir, port });
+  const program = new Command('greek-radio');
+  const command = (name: keyof typeof COMMANDS): Command =>
+    program.command(name, { isDefault: name === 'start' }).description(COMMANDS[name]);
+  let exitCode = 0;
+
+  command('start').action(() => runUntilStopped(() => startApp(settings(), installation)));
+  command('demo').action(() => runUntilStopped(() => startDemo(settings(DEMO_PORT), installation)));
+  command('serve').action(() => runUntilStopped(() => startBackendAlone(settings())));
+
+  try {
+    await program.parseAsync(args, { from: 'user' });
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    exitCode = 1;
+  }
+  return exitCode;
+}
