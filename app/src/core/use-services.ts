@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Catalogue } from './repositories/catalogue';
 import type { Favourites } from './repositories/favourites';
+import type { Unlock } from './services/billing/unlock';
 import type { Backend } from './services/network/backend';
 import type { Network } from './services/network/network-state';
 import type { Playback } from './services/playback/playback';
@@ -22,6 +23,7 @@ export interface Services {
   titles: Titles;
   toasts: Toasts;
   traffic: Traffic;
+  unlock: Unlock;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

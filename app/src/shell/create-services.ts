@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 import { Catalogue } from '@/core/repositories/catalogue';
 import { Favourites } from '@/core/repositories/favourites';
+import { LocalBilling } from '@/core/services/billing/local-billing';
+import { Unlock } from '@/core/services/billing/unlock';
 import { Emitter } from '@/core/services/emitter';
 import { Backend } from '@/core/services/network/backend';
 import { createStationAccess } from '@/core/services/network/create-station-access';
@@ -26,13 +28,15 @@ export function createServices(): RunningServices {
   const memory = new KeyValueStore('cache');
   const cache = new DeviceCache(memory);
   const database = openUserDatabase();
-  const settings = new Settings(new KeyValueStore('settings'));
+  const preferences = new KeyValueStore('settings');
+  const settings = new Settings(preferences);
   const backend = new Backend();
   const network = watchNetwork(backend);
   const access = createStationAccess(backend);
   const soundFocus = new SoundFocus();
   const traffic: Traffic = new Emitter();
   const toasts = new Toasts();
+  const unlock = new Unlock(new LocalBilling(preferences, process.env.EXPO_PUBLIC_BILLING_OUTCOME));
 
   const catalogue = new Catalogue(backend, cache);
   const favourites = new Favourites(database, catalogue);
@@ -59,6 +63,7 @@ export function createServices(): RunningServices {
       titles,
       toasts,
       traffic,
+      unlock,
     },
     dispose() {
       appState.remove();

@@ -1,0 +1,15 @@
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import type { MailDraft, MailOutcome } from './mail-draft';
+
+/** Settles once the composer has closed. Rejects if it is there but fails. */
+export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
+  const { to, subject, body, attachment } = draft;
+  if (!(await isAvailableAsync().catch(() => false))) return 'no-mail-app';
+  await composeAsync({
+    recipients: to ? [to] : [],
+    subject,
+    body,
+    attachments: attachment ? [attachment.uri] : [],
+  });
+  return 'opened';
+}

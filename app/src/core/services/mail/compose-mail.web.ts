@@ -1,0 +1,15 @@
+import { followLink } from '../follow-link.web';
+import type { MailDraft, MailOutcome } from './mail-draft';
+
+/** A mailto link can't carry a file, so the attachment is downloaded for the listener to add. */
+export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
+  const { to = '', subject, body, attachment } = draft;
+  if (attachment) followLink(attachment.uri, attachment.name);
+  const recipient = encodeURIComponent(to).replace('%40', '@');
+  followLink(`mailto:${recipient}?subject=${encodeField(subject)}&body=${encodeField(body)}`);
+  return 'opened';
+}
+
+function encodeField(text: string): string {
+  return encodeURIComponent(text.toWellFormed().replace(/\r?\n/g, '\r\n'));
+}

@@ -1,0 +1,9 @@
+import { AFTER_FIRST_UNLOCK, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+export function readSecret(key: string): Promise<string | null> {
+  return getItemAsync(key);
+}
+
+export function writeSecret(key: string, value: string): Promise<void> {
+  return setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK });
+}
