@@ -6,6 +6,9 @@ import { isLoopbackHost } from './network/address-scope';
 import type { Settings } from './settings';
 import { loadStations } from './stations/catalogue';
 import { stationRoutes } from './stations/station-routes';
+import { fileRoutes } from './videos/file-routes';
+import { listRoutes } from './videos/list-routes';
+import { openVideos } from './videos/videos';
 import { TitleWatcher } from './watcher/title-watcher';
 import type { WatchTiming } from './watcher/watch-timing';
 import { webApp } from './web-app';
@@ -37,11 +40,15 @@ export async function startBackend(settings: Settings, options: BackendOptions):
   });
 
   try {
+    const videos = await openVideos(settings, watcher, log);
+    app.addHook('onClose', videos.close);
+    await app.register(fileRoutes, videos);
     // Answers in this scope get an ETag and are compressed.
     await app.register(async (api) => {
       await api.register(etag, { weak: true });
       await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
       await api.register(stationRoutes, { stations, watcher });
+      await api.register(listRoutes, videos);
     });
     if (webRoot) {
       await app.register(webApp, { root: webRoot, compressed: !isLoopbackHost(settings.host) });

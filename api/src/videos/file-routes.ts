@@ -1,0 +1,74 @@
+import { createHash } from 'node:crypto';
+import { basename, dirname } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { HttpError } from '../http-error';
+import { isWebAddress, type LibraryEntry } from './library/library-entry';
+import type { WatchedLibrary } from './library/watched-library';
+import { drawPicture } from './picture/draw-picture';
+import { PLAYER_POLICY, playerPage } from './player/player-page';
+import type { PlayerSource } from './player/player-script';
+import { videoPath } from './video-result';
+
+const FILE_CACHING = 'public, max-age=3600';
+
+type ById = { Params: { videoId: string } };
+
+function toSource(video: LibraryEntry): PlayerSource {
+  const { videoId, title, url, embedUrl } = video;
+  const address = embedUrl ?? url ?? videoPath('media', video);
+  return { videoId, title, address, embedded: embedUrl !== undefined };
+}
+
+const sendListed = (reply: FastifyReply, path: string): FastifyReply =>
+  reply.sendFile(basename(path), dirname(path));
+
+/** The player page, clips and thumbnails. A request names a video, never a path. */
+export async function fileRoutes(
+  app: FastifyInstance,
+  { library }: { library: WatchedLibrary },
+): Promise<void> {
+  await app.register(fastifyStatic, {
+    serve: false,
+    dotfiles: 'allow',
+    cacheControl: false,
+    setHeaders: (reply) => void reply.header('cache-control', FILE_CACHING),
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
+
+  function listed(videoId: unknown): LibraryEntry {
+    const video = typeof videoId === 'string' && library.current.get(videoId);
+    if (!video) throw new HttpError(404, 'No video has this id');
+    return video;
+  }
+
+  app.get<{ Querystring: { videoId?: unknown } }>('/videos/player', ({ query }, reply) => {
+    const page = playerPage(query.videoId === undefined ? null : toSource(listed(query.videoId)));
+    return reply
+      .type('text/html; charset=utf-8')
+      .headers({ 'content-security-policy': PLAYER_POLICY, 'cache-control': 'no-cache' })
+      .send(page);
+  });
+
+  app.get<ById>('/videos/sources/:videoId', ({ params }, reply) =>
+    reply.header('cache-control', 'no-cache').send(toSource(listed(params.videoId))),
+  );
+
+  app.get<ById>('/videos/media/:videoId', ({ params }, reply) => {
+    const { file } = listed(params.videoId);
+    if (!file) throw new HttpError(404, 'This video has no file in the library');
+    return sendListed(reply, file);
+  });
+
+  app.get<ById>('/videos/thumbnails/:videoId', ({ params }, reply) => {
+    const { videoId, thumbnail } = listed(params.videoId);
+    if (thumbnail && !isWebAddress(thumbnail)) return sendListed(reply, thumbnail);
+    const seed = createHash('sha1').update(videoId).digest().readUInt16BE();
+    return reply
+      .type('image/svg+xml')
+      .header('cache-control', FILE_CACHING)
+      .send(drawPicture(seed));
+  });
+}

@@ -1,0 +1,92 @@
+import { existsSync, realpathSync, statSync } from 'node:fs';
+import { isAbsolute, join, relative, resolve, sep } from 'node:path';
+import { webAddressSchema } from '@greek-radio/domain/models/station';
+import { z } from 'zod';
+import { readJsonList } from '../../json-list-file';
+
+export interface LibraryEntry {
+  videoId: string;
+  artist: string;
+  title: string;
+  channel: string;
+  views?: number;
+  sample?: boolean;
+  /** A web address, or the absolute path of a picture inside the library. */
+  thumbnail?: string;
+  /** The absolute path of a clip inside the library. */
+  file?: string;
+  url?: string;
+  embedUrl?: string;
+}
+
+const CLIP_ENDINGS = ['.mp4', '.m4v', '.mov', '.webm'];
+// No SVG: served from our own address, its scripts would run as ours.
+const PICTURE_ENDINGS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.gif'];
+
+export const libraryFile = (folder: string): string => join(folder, 'videos.json');
+
+export const isWebAddress = (text: string): boolean => /^https?:\/\//i.test(text);
+
+/** Follows links, so that one cannot lead out of the library. Throws what is wrong. */
+export function locate(folder: string, listedPath: string): string {
+  const written = resolve(folder, listedPath.replaceAll('\\', '/'));
+  // macOS and Windows store the same accented name differently.
+  const path = [written, written.normalize('NFD')].find((form) => existsSync(form));
+  if (!path || !statSync(path).isFile()) throw new Error('no such file in the library folder');
+  const real = realpathSync.native(path);
+  const inside = relative(realpathSync.native(folder), real);
+  if (inside.startsWith(`..${sep}`) || isAbsolute(inside)) {
+    throw new Error('must be inside the library folder');
+  }
+  return real;
+}
+
+function entrySchema(folder: string): z.ZodType<LibraryEntry> {
+  const text = z.string().max(200);
+  const located = (endings: string[], path: string, context: z.RefinementCtx): string => {
+    try {
+      if (endings.some((ending) => path.toLowerCase().endsWith(ending))) {
+        return locate(folder, path);
+      }
+      throw new Error(`must end in one of ${endings.join(' ')}`);
+    } catch (error) {
+      context.addIssue({ code: 'custom', message: (error as Error).message, input: path });
+      return z.NEVER;
+    }
+  };
+  const path = z.string().max(2048);
+  return z
+    .object({
+      videoId: z.string().regex(/^[\p{L}\p{N}_-][\p{L}\p{N}_.-]{0,63}$/u, {
+        error: 'must be up to 64 letters, digits, dots, dashes or underscores',
+      }),
+      artist: text,
+      title: text,
+      channel: text,
+      views: z.int('must be a whole number in plain digits').nonnegative().optional(),
+      sample: z.boolean().optional(),
+      thumbnail: path
+        .transform((value, context) =>
+          isWebAddress(value) ? value : located(PICTURE_ENDINGS, value, context),
+        )
+        .optional(),
+      file: path.transform((value, context) => located(CLIP_ENDINGS, value, context)).optional(),
+      url: webAddressSchema.optional(),
+      embedUrl: z
+        .url({ protocol: /^https$/, error: 'must be an https address' })
+        .max(2048)
+        .optional(),
+    })
+    .refine(({ file, url, embedUrl }) => [file, url, embedUrl].filter(Boolean).length === 1, {
+      error: 'needs exactly one of file, url and embedUrl',
+    });
+}
+
+/** The folder's good entries, in the file's order. The bad ones are named through `log`. */
+export function readEntries(folder: string, log: (line: string) => void): Promise<LibraryEntry[]> {
+  return readJsonList(
+    libraryFile(folder),
+    { what: 'video library', schema: entrySchema(folder), idField: 'videoId' },
+    log,
+  );
+}

@@ -1,0 +1,52 @@
+import { stat } from 'node:fs/promises';
+import { Library } from './library';
+import { libraryFile, readEntries } from './library-entry';
+
+const CHECK_EVERY_MS = 1000;
+
+export interface WatchedLibrary {
+  /** The last good reading. */
+  readonly current: Library;
+  close(): void;
+}
+
+/** Polled, since file events miss a replaced folder and most network drives. */
+async function fingerprint(folder: string): Promise<string> {
+  const info = await stat(libraryFile(folder)).catch(() => undefined);
+  return `${info?.ino} ${info?.size} ${info?.mtimeMs} ${info?.ctimeMs}`;
+}
+
+/** Reads the library, and again whenever its list changes. Only the first reading can throw. */
+export async function watchLibrary(
+  folder: string,
+  log: (line: string) => void,
+): Promise<WatchedLibrary> {
+  let seen = await fingerprint(folder);
+  let current = new Library(await readEntries(folder, log));
+  let closed = false;
+
+  async function check(): Promise<void> {
+    const now = await fingerprint(folder);
+    if (now !== seen && !closed) {
+      seen = now;
+      try {
+        current = new Library(await readEntries(folder, log));
+        log(`The video library changed. Videos in service: ${current.videos.length}.`);
+      } catch (error) {
+        log(`${(error as Error).message} The last good library stays in service.`);
+      }
+    }
+    if (!closed) timer.refresh();
+  }
+  const timer = setTimeout(check, CHECK_EVERY_MS).unref();
+
+  return {
+    get current() {
+      return current;
+    },
+    close() {
+      closed = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,145 @@
+import type { PlayerCommand, PlayerStatus } from '@greek-radio/domain/models/player-message';
+
+export interface PlayerSource {
+  videoId: string;
+  title: string;
+  address: string;
+  embedded: boolean;
+}
+
+/**
+ * The player page's whole script. Its source text is what reaches the page, so it may use nothing
+ * from outside its own body. `first` is the video that the page's address names.
+ */
+export function runPlayer(first: PlayerSource | null): void {
+  const STALL_LIMIT_MS = 15_000;
+  const phone = (window as { ReactNativeWebView?: Pick<Worker, 'postMessage'> }).ReactNativeWebView;
+  const key = location.hash.slice(1);
+  const video = document.body.appendChild(document.createElement('video'));
+  let videoId = '';
+  let source: PlayerSource | null = null;
+  let state: PlayerStatus['state'] = 'idle';
+  let frame: HTMLIFrameElement | undefined;
+  let watchdog: ReturnType<typeof setTimeout> | undefined;
+  let turn = 0;
+
+  function report(next = state): void {
+    if (next !== state || next !== 'loading') clearTimeout(watchdog);
+    if (next !== state && next === 'loading') watchdog = setTimeout(fail, STALL_LIMIT_MS);
+    state = next;
+    const status: PlayerStatus = {
+      key,
+      videoId,
+      state,
+      embedded: source?.embedded ?? false,
+      position: video.currentTime,
+      duration: Number.isFinite(video.duration) ? video.duration : 0,
+    };
+    if (phone) phone.postMessage(JSON.stringify(status));
+    else if (parent !== window) parent.postMessage(JSON.stringify(status), '*');
+  }
+
+  /** Ends the sound and the download, and disowns whatever is still on its way. */
+  function clear(): void {
+    turn += 1;
+    source = null;
+    state = 'idle';
+    frame?.remove();
+    if (!video.hasAttribute('src')) return;
+    video.removeAttribute('src');
+    video.load();
+  }
+
+  function fail(): void {
+    clear();
+    report('failed');
+  }
+
+  function showEmbed({ address, title }: PlayerSource): void {
+    frame?.remove();
+    frame = document.createElement('iframe');
+    // With no popups and no top navigation, the embedded page can take the viewer nowhere.
+    frame.sandbox.add('allow-scripts', 'allow-same-origin', 'allow-presentation');
+    frame.allow = 'autoplay; encrypted-media; fullscreen';
+    frame.title = title;
+    frame.src = address;
+    frame.addEventListener('load', () => report('playing'));
+    document.body.append(frame);
+    report('loading');
+  }
+
+  function play(): void {
+    if (source?.embedded) showEmbed(source);
+    else if (source) {
+      video.play().catch((error: Error) => error.name === 'NotAllowedError' && report('paused'));
+    } else if (state === 'paused') void load(videoId);
+  }
+
+  function pause(): void {
+    if (state !== 'loading' && state !== 'playing') return;
+    // An embedded player obeys no command; taking it away is the only sure way to silence it.
+    frame?.remove();
+    if (source) video.pause();
+    else turn += 1;
+    report('paused');
+  }
+
+  function show(found: PlayerSource): void {
+    source = found;
+    document.title = found.title;
+    video.ariaLabel = found.title;
+    if (!found.embedded) video.src = found.address;
+    play();
+  }
+
+  async function load(id: string): Promise<void> {
+    clear();
+    const mine = turn;
+    videoId = id;
+    report('loading');
+    const found = await fetch(`sources/${encodeURIComponent(id)}`)
+      .then((answer) => (answer.ok ? (answer.json() as Promise<PlayerSource>) : null))
+      .catch(() => null);
+    if (mine !== turn) return;
+    if (found) show(found);
+    else fail();
+  }
+
+  function obey(command: PlayerCommand): void {
+    if (command.type === 'load') void load(command.videoId);
+    else if (command.type === 'play') play();
+    else if (command.type === 'pause') pause();
+    else if (command.type === 'seek') video.currentTime = command.seconds;
+    else if (command.type === 'stop') {
+      clear();
+      videoId = '';
+      report('idle');
+    }
+  }
+
+  const on = (event: keyof HTMLMediaElementEventMap, act: () => void): void =>
+    video.addEventListener(event, () => source && !source.embedded && act());
+  on('playing', () => report('playing'));
+  on('waiting', () => video.paused || report('loading'));
+  on('pause', () => video.ended || report('paused'));
+  on('ended', () => report('ended'));
+  on('seeked', () => report(state === 'ended' && !video.ended ? 'paused' : state));
+  on('timeupdate', () => report());
+  on('durationchange', () => report());
+  on('error', fail);
+
+  // On a phone the page is its own parent. Either way, an embedded page gives no orders.
+  addEventListener('message', (event) => {
+    if (event.source === parent) obey(event.data as PlayerCommand);
+  });
+
+  video.playsInline = true;
+  video.disablePictureInPicture = true;
+  // The app draws the controls. Opened by itself, the page uses the browser's.
+  video.controls = key === '';
+  // Android would otherwise show a grey play button until the first frame.
+  video.poster = 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg"/>';
+  videoId = first?.videoId ?? '';
+  report(first ? 'loading' : 'idle');
+  if (first) show(first);
+}

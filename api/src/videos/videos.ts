@@ -1,0 +1,61 @@
+import type { Station } from '@greek-radio/domain/models/station';
+import type { ChartEntry } from '@greek-radio/domain/models/video';
+import type { Settings } from '../settings';
+import type { TitleWatcher } from '../watcher/title-watcher';
+import { athensDay } from './chart/athens-days';
+import { countTitle, rankChart } from './chart/chart';
+import { openTallies } from './chart/tally-file';
+import type { Library } from './library/library';
+import type { LibraryEntry } from './library/library-entry';
+import { watchLibrary, type WatchedLibrary } from './library/watched-library';
+
+const MAX_STATIONS_ON_AIR = 5;
+
+export interface Videos {
+  library: WatchedLibrary;
+  chart(): ChartEntry[];
+  /** Best ranked first. */
+  stationsPlaying(video: LibraryEntry): Station[];
+  close(): Promise<void>;
+}
+
+/** Opens the library and the tallies, and counts what the watcher hears from now on. */
+export async function openVideos(
+  settings: Settings,
+  watcher: TitleWatcher,
+  log: (line: string) => void,
+): Promise<Videos> {
+  const library = await watchLibrary(settings.videoLibrary, log);
+  const store = await openTallies(settings.dataDir, log);
+  const { tallies } = store;
+  let ranked: { library: Library; stamp: string; entries: ChartEntry[] } | undefined;
+
+  const heard = new Map<string, { station: Station; rawTitle: string; at: number }>();
+  watcher.onHeard((station, track, at) => {
+    heard.set(station.id, { station, rawTitle: track.rawTitle, at });
+    if (countTitle(library.current, tallies, { station, track, at })) store.saveSoon();
+  });
+
+  return {
+    library,
+    chart() {
+      const today = athensDay(Date.now());
+      const stamp = `${today} ${tallies.revision}`;
+      if (ranked?.library !== library.current || ranked.stamp !== stamp) {
+        const entries = rankChart(library.current, tallies, { order: settings.chart, today });
+        ranked = { library: library.current, stamp, entries };
+      }
+      return ranked.entries;
+    },
+    stationsPlaying: (video) =>
+      [...heard.values()]
+        .filter(({ rawTitle }) => library.current.findSong(rawTitle) === video)
+        .map(({ station }) => station)
+        .sort((a, b) => (a.rank ?? Number.MAX_VALUE) - (b.rank ?? Number.MAX_VALUE))
+        .slice(0, MAX_STATIONS_ON_AIR),
+    close() {
+      library.close();
+      return store.close();
+    },
+  };
+}

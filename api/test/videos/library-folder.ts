@@ -1,0 +1,29 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import type { TestContext } from 'node:test';
+import type { LibraryEntry } from '../../src/videos/library/library-entry';
+
+export const entry = (videoId: string, fields: Partial<LibraryEntry> = {}): LibraryEntry => ({
+  videoId,
+  artist: 'Artist',
+  title: videoId,
+  channel: 'Channel',
+  url: `http://127.0.0.1:9/${videoId}.mp4`,
+  ...fields,
+});
+
+/** A folder that holds `files`, and is removed after the test. */
+export async function folderWith(
+  t: TestContext,
+  files: Record<string, string | object> = {},
+): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'greek-radio-videos-'));
+  t.after(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+  for (const [name, content] of Object.entries(files)) {
+    await mkdir(dirname(join(folder, name)), { recursive: true });
+    const text = typeof content === 'string' ? content : JSON.stringify(content);
+    await writeFile(join(folder, name), text);
+  }
+  return folder;
+}
