@@ -45,7 +45,7 @@ export function scoreTerms(query: PreparedQuery, scoreWord: (word: Spelling) => 
     let best = 0;
     for (const words of ways) {
       let weakest = Infinity;
-      for (const word of words) weakest = Math.min(weakest, scoreWord(word));
+      for (const word of words) if (weakest > 0) weakest = Math.min(weakest, scoreWord(word));
       best = Math.max(best, weakest);
     }
     if (best === 0) return 0;

@@ -21,7 +21,7 @@ export function splitWords(folded: string): string[] {
 function waysToType(compound: string): string[][] {
   if (ONE_WORD.test(compound)) return [[compound]];
   const parts = splitWords(compound).flatMap((word) => word.split(NUMBER_EDGE));
-  return parts.length === 1 ? [parts] : [parts, [parts.join('')]];
+  return parts.length === 1 ? [parts] : [[...new Set(parts)], [parts.join('')]];
 }
 
 /** Every folded word that a query may match in `text`, the first word first. */
