@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import Fastify from 'fastify';
+import { bridgeRoutes } from './bridge/bridge-routes';
 import { listen } from './listen';
 import { isLoopbackHost } from './network/address-scope';
 import type { Settings } from './settings';
@@ -33,9 +34,14 @@ export async function startBackend(settings: Settings, options: BackendOptions):
   const watcher = new TitleWatcher();
 
   // There is no request log: it would tell who listens to which station.
-  const app = Fastify({ forceCloseConnections: true, requestTimeout: 10_000, bodyLimit: 1024 });
+  const app = Fastify({
+    forceCloseConnections: true,
+    requestTimeout: 10_000,
+    bodyLimit: 1024,
+    routerOptions: { maxParamLength: 1000 },
+  });
   app.addHook('onError', (_request, _reply, error, done) => {
-    if ((error.statusCode ?? 500) >= 500) log(`A request failed: ${error.stack}`);
+    if (error.statusCode === undefined) log(`A request failed: ${error.stack}`);
     done();
   });
 
@@ -51,7 +57,12 @@ export async function startBackend(settings: Settings, options: BackendOptions):
       await api.register(listRoutes, videos);
     });
     if (webRoot) {
-      await app.register(webApp, { root: webRoot, compressed: !isLoopbackHost(settings.host) });
+      const local = isLoopbackHost(settings.host);
+      await app.register(webApp, { root: webRoot, compressed: !local });
+      if (local) {
+        const world = await loadStations(settings.worldStationsFile, log);
+        await app.register(bridgeRoutes, { stations: [...world, ...stations] });
+      }
     }
     return { url: await listen(app, settings), close: () => app.close() };
   } catch (error) {
