@@ -2,6 +2,7 @@ import { OperatorError } from '@greek-radio/api/operator-error';
 import { readSettings, type Settings } from '@greek-radio/api/settings';
 import { Command } from 'commander';
 import { COMMANDS } from '../../scripts/launch/usage.js';
+import { runCheckVideos } from './check-videos';
 import { startDemo } from './demo';
 import type { Installation } from './installation';
 import { startApp, startBackendAlone } from './servers';
@@ -21,6 +22,9 @@ export async function main(args: string[], installation: Installation): Promise<
   command('start').action(() => runUntilStopped(() => startApp(settings(), installation)));
   command('demo').action(() => runUntilStopped(() => startDemo(settings(DEMO_PORT), installation)));
   command('serve').action(() => runUntilStopped(() => startBackendAlone(settings())));
+  command('check-videos').action(async () => {
+    exitCode = await runCheckVideos(settings(), { print: console.log });
+  });
 
   try {
     await program.parseAsync(args, { from: 'user' });
