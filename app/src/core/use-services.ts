@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { Catalogue } from './repositories/catalogue';
 import type { Favourites } from './repositories/favourites';
 import type { Unlock } from './services/billing/unlock';
+import type { Videos } from './repositories/videos';
 import type { Backend } from './services/network/backend';
 import type { Network } from './services/network/network-state';
 import type { Playback } from './services/playback/playback';
@@ -24,6 +25,7 @@ export interface Services {
   toasts: Toasts;
   traffic: Traffic;
   unlock: Unlock;
+  videos: Videos;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

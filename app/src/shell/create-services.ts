@@ -3,6 +3,7 @@ import { Catalogue } from '@/core/repositories/catalogue';
 import { Favourites } from '@/core/repositories/favourites';
 import { LocalBilling } from '@/core/services/billing/local-billing';
 import { Unlock } from '@/core/services/billing/unlock';
+import { Videos } from '@/core/repositories/videos';
 import { Emitter } from '@/core/services/emitter';
 import { Backend } from '@/core/services/network/backend';
 import { createStationAccess } from '@/core/services/network/create-station-access';
@@ -64,6 +65,7 @@ export function createServices(): RunningServices {
       toasts,
       traffic,
       unlock,
+      videos: new Videos(backend, cache),
     },
     dispose() {
       appState.remove();
