@@ -1,0 +1,48 @@
+// Fakes at the native edge only. Each test gets a phone with nothing stored.
+import { setNetwork } from './fake-netinfo';
+import { eraseKeyValues } from './fake-mmkv';
+import { eraseDatabases } from './fake-sqlite';
+import { closeEverything } from './opened';
+import { switchPhoneOff } from './phone';
+
+jest.doMock(require.resolve('expo-sqlite').replace(/index\.[jt]s$/, 'ExpoSQLite'), () =>
+  jest.requireActual('./fake-sqlite'),
+);
+jest.mock('expo-audio', () => jest.requireActual('./fake-expo-audio'));
+jest.mock('react-native-mmkv', () => jest.requireActual('./fake-mmkv'));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fake-netinfo'));
+jest.mock('expo/devtools', () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {}, sendMessage() {} }),
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measure(800),
+    measureFirstChildLayout: measure(800),
+    measureItemLayout: measure(72),
+  };
+});
+
+// Real sockets, on this machine only.
+Object.defineProperty(globalThis, 'fetch', {
+  writable: true,
+  value: (input, init) => {
+    const { hostname } = new URL(input.url ?? input);
+    if (hostname.startsWith('127.')) return globalThis.outside.fetch(input, init);
+    return Promise.reject(new TypeError(`A test tried to reach ${hostname}`));
+  },
+});
+
+beforeEach(switchPhoneOff);
+afterEach(async () => {
+  await closeEverything();
+  switchPhoneOff();
+  setNetwork('wifi');
+  eraseKeyValues();
+  eraseDatabases();
+});
