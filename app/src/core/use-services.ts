@@ -11,6 +11,7 @@ import type { SoundFocus } from './services/sound-focus';
 import type { Titles } from './services/titles/titles';
 import type { Toasts } from './services/toasts';
 import type { Traffic } from './services/traffic';
+import type { Usage } from './services/usage/create-usage';
 
 /** What screens may use. The shell builds it once. */
 export interface Services {
@@ -26,6 +27,7 @@ export interface Services {
   traffic: Traffic;
   unlock: Unlock;
   videos: Videos;
+  usage: Usage;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

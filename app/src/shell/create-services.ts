@@ -14,6 +14,7 @@ import { Settings } from '@/core/services/settings';
 import { SoundFocus } from '@/core/services/sound-focus';
 import { Toasts } from '@/core/services/toasts';
 import type { Traffic } from '@/core/services/traffic';
+import { createUsage } from '@/core/services/usage/create-usage';
 import { DeviceCache } from '@/core/storage/device-cache';
 import { KeyValueStore } from '@/core/storage/key-value';
 import { openUserDatabase } from '@/core/storage/user-database';
@@ -44,6 +45,7 @@ export function createServices(): RunningServices {
   const radio = createRadio({ backend, network, access, settings, soundFocus, traffic, memory });
   const { playback, titles } = radio;
   rememberLastStation(playback, catalogue, memory);
+  const usage = createUsage({ database, network, playback, settings, traffic });
 
   const freshenCatalogue = (): void => void catalogue.refreshIfStale();
   freshenCatalogue();
@@ -66,10 +68,12 @@ export function createServices(): RunningServices {
       traffic,
       unlock,
       videos: new Videos(backend, cache),
+      usage,
     },
     dispose() {
       appState.remove();
       radio.dispose();
+      usage.dispose();
       network.dispose();
     },
   };

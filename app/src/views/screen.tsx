@@ -11,6 +11,7 @@ import { useAppTheme } from '@/theme/theme';
 import { goBack } from './go-back';
 import { IconButton } from './icon-button';
 import { MiniPlayer } from './mini-player';
+import { MobileDataStrip } from './mobile-data-strip';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -67,7 +68,10 @@ export function Screen({
           {actions}
         </View>
       </View>
-      <View style={[styles.fill, sides]}>{children}</View>
+      <View style={[styles.fill, sides]}>
+        <MobileDataStrip />
+        {children}
+      </View>
       {kind !== 'tab' && (
         <View
           style={[

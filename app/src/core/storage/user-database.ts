@@ -8,6 +8,13 @@ const MIGRATIONS = [
      addedAt TEXT NOT NULL,
      position INTEGER NOT NULL,
      station TEXT NOT NULL
+   );
+   CREATE TABLE usage (
+     date TEXT NOT NULL,
+     network TEXT NOT NULL,
+     kind TEXT NOT NULL,
+     bytes INTEGER NOT NULL,
+     PRIMARY KEY (date, network, kind)
    )`,
 ];
 

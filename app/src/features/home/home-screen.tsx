@@ -18,6 +18,7 @@ import { MeanderBand } from '@/views/meander-band';
 import { Screen } from '@/views/screen';
 import { SectionHeading } from '@/views/section-heading';
 import { FavouritesRow } from './favourites-row';
+import { OfflineStrip } from './offline-strip';
 import { HEART_REACH, StationTile } from './station-tile';
 import { Top50Card } from './top-50-card';
 
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactNode {
       <View style={{ backgroundColor: colors.surfaceContainer }}>
         <MeanderBand width={width} height={12} color={colors.primary} />
       </View>
+      <OfflineStrip />
       <FlatList<Station>
         key={columns}
         data={top}

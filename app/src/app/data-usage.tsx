@@ -1,0 +1,1 @@
+export { DataUsageScreen as default } from '@/features/usage/data-usage-screen';

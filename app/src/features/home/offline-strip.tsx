@@ -1,0 +1,14 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/core/use-services';
+import { commonText } from '@/locales/common';
+import { useText } from '@/locales/use-text';
+import { NoticeStrip } from '@/views/notice-strip';
+
+/** Only while Home is in front: it stays mounted behind screens that say this themselves. */
+export function OfflineStrip(): ReactNode {
+  const isOnline = useStore(useServices().network.store, (state) => state.online);
+  const { offline } = useText(commonText);
+  return useIsFocused() && !isOnline ? <NoticeStrip text={offline} /> : null;
+}

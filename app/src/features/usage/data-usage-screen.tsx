@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { USAGE_PERIODS } from '@/core/repositories/usage-log';
+import { useServices } from '@/core/use-services';
+import { usageText } from '@/locales/usage';
+import { useText } from '@/locales/use-text';
+import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { ConfirmDialog } from '@/views/confirm-dialog';
+import { EmptyState, LoadingState } from '@/views/empty-state';
+import { PillButton } from '@/views/pill-button';
+import { Screen } from '@/views/screen';
+import { UsageTable } from './usage-table';
+
+const REFRESH_MS = 2000;
+
+export function DataUsageScreen(): ReactNode {
+  return (
+    <Screen kind="page-with-player" title={useText(usageText).title}>
+      <Totals />
+    </Screen>
+  );
+}
+
+function Totals(): ReactNode {
+  const { usage, toasts } = useServices();
+  const { colors } = useAppTheme();
+  const text = useText(usageText);
+  const [isAsking, setAsking] = useState(false);
+  const {
+    data: totals,
+    errorUpdateCount,
+    refetch,
+  } = useQuery({
+    queryKey: ['usage'],
+    queryFn: () => usage.counter.totals(),
+    refetchInterval: REFRESH_MS,
+    gcTime: 0,
+  });
+  // Not `isError`, which each refresh clears for a moment.
+  if (!totals)
+    return errorUpdateCount > 0 ? <EmptyState text={text.unreadable} /> : <LoadingState />;
+
+  const reset = async (): Promise<void> => {
+    setAsking(false);
+    await usage.counter.reset().catch(() => toasts.show({ text: text.resetFailed }));
+    await refetch();
+  };
+
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      {USAGE_PERIODS.map((period) => (
+        <UsageTable key={period} period={period} totals={totals} />
+      ))}
+      <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+        {text.estimates}
+      </Text>
+      <PillButton
+        mode="tonal"
+        label={text.reset}
+        onPress={() => setAsking(true)}
+        style={styles.reset}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title={text.resetQuestion}
+          message={text.resetWarning}
+          confirmLabel={text.reset}
+          onConfirm={reset}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    padding: SCREEN_MARGIN,
+    gap: 16,
+  },
+  reset: { alignSelf: 'flex-start' },
+});
