@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import type { StationList } from '@/core/services/playback/playback-state';
+import { useServices } from '@/core/use-services';
+
+/** Where car mode begins when no station has been chosen: the favourites, or else the top stations. */
+export function useFirstList(): StationList {
+  const { favourites, catalogue } = useServices();
+  const entries = useStore(favourites.store, (state) => state.entries);
+  const top = useStore(catalogue.store, (state) => state.top);
+  if (entries.length === 0) return { id: 'top', stations: top };
+  return { id: 'favourites', stations: entries.map(({ station }) => station) };
+}
