@@ -13,8 +13,11 @@ import { CarModeButton } from '@/views/car-mode-button';
 import { EmptyState } from '@/views/empty-state';
 import { Screen } from '@/views/screen';
 import { StationArtwork } from '@/views/station-artwork';
+import { ContactButton } from './contact-button';
+import { DataMeter } from './data-meter';
 import { MainAction } from './main-action';
 import { PlayerControls } from './player-controls';
+import { ShareButton } from './share-button';
 import { TrackDetails } from './track-details';
 
 export function NowPlayingScreen(): ReactNode {
@@ -43,9 +46,13 @@ function Player({ station }: { station: Station }): ReactNode {
         <FittedArtwork station={station} />
         <View style={[styles.panel, isLandscape && styles.sidePanel]}>
           <TrackDetails station={station} />
+          <DataMeter />
           <MainAction tint={tint} />
           <PlayerControls station={station} tint={tint} />
-          <View style={styles.quietRow} />
+          <View style={styles.quietRow}>
+            <ShareButton station={station} />
+            <ContactButton station={station} />
+          </View>
         </View>
       </ScrollView>
     </Screen>

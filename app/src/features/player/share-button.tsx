@@ -1,0 +1,19 @@
+import type { Station } from '@greek-radio/domain/models/station';
+import shareIcon from '@iconify-icons/ic/outline-share';
+import type { ReactNode } from 'react';
+import { useServices } from '@/core/use-services';
+import { contactText } from '@/locales/contact';
+import { useText } from '@/locales/use-text';
+import { IconButton } from '@/views/icon-button';
+import { useShareText } from '@/views/use-share-text';
+
+export function ShareButton({ station }: { station: Station }): ReactNode {
+  const { titles } = useServices();
+  const text = useText(contactText);
+  const share = useShareText();
+  const shareSong = (): void => {
+    const { track } = titles.store.getState();
+    share(text.listeningTo(station.name, track?.title ?? track?.rawTitle));
+  };
+  return <IconButton glyph={shareIcon} label={text.share} onPress={shareSong} />;
+}
