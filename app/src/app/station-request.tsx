@@ -1,0 +1,1 @@
+export { StationRequestScreen as default } from '@/features/settings/station-request-screen';

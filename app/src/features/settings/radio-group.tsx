@@ -1,0 +1,54 @@
+import checkedIcon from '@iconify-icons/ic/round-radio-button-checked';
+import uncheckedIcon from '@iconify-icons/ic/round-radio-button-unchecked';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { TOUCH_TARGET } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { Icon } from '@/views/icon';
+
+interface Props<Choice extends string> {
+  label: string;
+  choices: readonly Choice[];
+  names: Record<Choice, string>;
+  chosen?: Choice;
+  onChoose(choice: Choice): void;
+}
+
+export function RadioGroup<Choice extends string>(props: Props<Choice>): ReactNode {
+  const { label, choices, names, chosen, onChoose } = props;
+  const { colors } = useAppTheme();
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {choices.map((choice) => (
+        <Pressable
+          key={choice}
+          role="radio"
+          aria-checked={choice === chosen}
+          onPress={() => onChoose(choice)}
+          style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+        >
+          <Icon
+            glyph={choice === chosen ? checkedIcon : uncheckedIcon}
+            color={choice === chosen ? colors.primary : undefined}
+          />
+          <Text variant="bodyLarge" style={styles.name}>
+            {names[choice]}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingVertical: 12,
+  },
+  pressed: { opacity: 0.6 },
+  name: { flex: 1 },
+});

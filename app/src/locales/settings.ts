@@ -1,0 +1,66 @@
+import { defineText } from './language';
+
+export const settingsText = defineText(
+  {
+    groups: {
+      listening: 'Listening',
+      appearance: 'Appearance',
+      voice: 'Voice messages',
+      stations: 'Stations',
+    },
+    names: { quality: 'Stream quality', theme: 'Theme', language: 'Language' },
+    choices: {
+      auto: 'Automatic',
+      high: 'High',
+      low: 'Low',
+      system: 'Same as device',
+      light: 'Light',
+      dark: 'Dark',
+      el: 'Ελληνικά',
+      en: 'English',
+    },
+    qualityHelp:
+      'Automatic is high on Wi-Fi and low on mobile data. This applies to stations that offer a choice.',
+    warning: 'Mobile data warning',
+    warningSummary: 'Tell me when I listen on mobile data',
+    usageSummary: 'Today, this month and all time',
+    unlockSummary: 'Send your voice to a station or a friend',
+    restoreSummary: 'If you have unlocked them before',
+    updateStations: 'Update station list',
+    updating: 'Updating…',
+    updateSummary: 'It also updates by itself once a day',
+    updated: 'The station list is up to date.',
+    requestSummary: 'For station owners',
+  },
+  {
+    groups: {
+      listening: 'Ακρόαση',
+      appearance: 'Εμφάνιση',
+      voice: 'Φωνητικά μηνύματα',
+      stations: 'Σταθμοί',
+    },
+    names: { quality: 'Ποιότητα ήχου', theme: 'Θέμα', language: 'Γλώσσα' },
+    choices: {
+      auto: 'Αυτόματη',
+      high: 'Υψηλή',
+      low: 'Χαμηλή',
+      system: 'Όπως η συσκευή',
+      light: 'Φωτεινό',
+      dark: 'Σκούρο',
+      el: 'Ελληνικά',
+      en: 'English',
+    },
+    qualityHelp:
+      'Η αυτόματη είναι υψηλή με Wi-Fi και χαμηλή με δεδομένα κινητής. Ισχύει για όσους σταθμούς δίνουν επιλογή.',
+    warning: 'Ειδοποίηση για δεδομένα',
+    warningSummary: 'Όταν ακούτε με δεδομένα κινητής',
+    usageSummary: 'Σήμερα, αυτόν τον μήνα και από την αρχή',
+    unlockSummary: 'Στείλτε τη φωνή σας σε σταθμό ή σε φίλους',
+    restoreSummary: 'Αν τα έχετε ξεκλειδώσει στο παρελθόν',
+    updateStations: 'Ενημέρωση λίστας σταθμών',
+    updating: 'Γίνεται ενημέρωση…',
+    updateSummary: 'Γίνεται και αυτόματα, μία φορά την ημέρα',
+    updated: 'Η λίστα σταθμών ενημερώθηκε.',
+    requestSummary: 'Για ιδιοκτήτες σταθμών',
+  },
+);
