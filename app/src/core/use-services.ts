@@ -3,6 +3,7 @@ import type { Catalogue } from './repositories/catalogue';
 import type { Favourites } from './repositories/favourites';
 import type { Unlock } from './services/billing/unlock';
 import type { Videos } from './repositories/videos';
+import type { OnAir } from './repositories/on-air';
 import type { Backend } from './services/network/backend';
 import type { Network } from './services/network/network-state';
 import type { Playback } from './services/playback/playback';
@@ -19,6 +20,7 @@ export interface Services {
   catalogue: Catalogue;
   favourites: Favourites;
   network: Network;
+  onAir: OnAir;
   playback: Playback;
   settings: Settings;
   soundFocus: SoundFocus;

@@ -4,6 +4,7 @@ import { Favourites } from '@/core/repositories/favourites';
 import { LocalBilling } from '@/core/services/billing/local-billing';
 import { Unlock } from '@/core/services/billing/unlock';
 import { Videos } from '@/core/repositories/videos';
+import { OnAir } from '@/core/repositories/on-air';
 import { Emitter } from '@/core/services/emitter';
 import { Backend } from '@/core/services/network/backend';
 import { createStationAccess } from '@/core/services/network/create-station-access';
@@ -60,6 +61,7 @@ export function createServices(): RunningServices {
       catalogue,
       favourites,
       network,
+      onAir: new OnAir(backend, traffic),
       playback,
       settings,
       soundFocus,

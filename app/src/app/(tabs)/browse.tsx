@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/views/not-found-screen';
+export { BrowseScreen as default } from '@/features/browse/browse-screen';

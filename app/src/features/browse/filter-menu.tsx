@@ -1,0 +1,100 @@
+import openIcon from '@iconify-icons/ic/round-arrow-drop-down';
+import chosenIcon from '@iconify-icons/ic/round-check';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { TOUCH_TARGET } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { Icon } from '@/views/icon';
+import { Sheet } from '@/views/sheet';
+
+interface Props {
+  title: string;
+  /** Names the choice that turns the filter off. */
+  allLabel: string;
+  choices: readonly string[];
+  labelOf(choice: string): string;
+  chosen: string | undefined;
+  onChoose(choice: string | undefined): void;
+}
+
+/** A chip that shows a filter's value, and opens its choices in a sheet. */
+export function FilterMenu(props: Props): ReactNode {
+  const { title, allLabel, choices, labelOf, chosen, onChoose } = props;
+  const { colors } = useAppTheme();
+  const [isOpen, setOpen] = useState(false);
+  const label = (choice?: string): string => (choice === undefined ? allLabel : labelOf(choice));
+  const chipColours =
+    chosen === undefined
+      ? { borderColor: colors.outline }
+      : { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer };
+  const choose = (choice?: string): void => {
+    setOpen(false);
+    onChoose(choice);
+  };
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${title}: ${label(chosen)}`}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
+        <View style={[styles.chip, chipColours]}>
+          <Text variant="labelLarge" numberOfLines={1} style={styles.chipLabel}>
+            {label(chosen)}
+          </Text>
+          <Icon glyph={openIcon} />
+        </View>
+      </Pressable>
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={title}>
+            {[undefined, ...choices].map((choice) => (
+              <Pressable
+                key={label(choice)}
+                role="radio"
+                aria-checked={choice === chosen}
+                onPress={() => choose(choice)}
+                style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+              >
+                <Text
+                  variant="bodyLarge"
+                  style={[styles.choiceLabel, choice === chosen && { color: colors.primary }]}
+                >
+                  {label(choice)}
+                </Text>
+                {choice === chosen && <Icon glyph={chosenIcon} color={colors.primary} />}
+              </Pressable>
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    paddingRight: 4,
+    borderWidth: 1,
+    borderRadius: 8,
+  },
+  chipLabel: { flexShrink: 1 },
+  choice: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: 4,
+  },
+  choiceLabel: { flex: 1 },
+});

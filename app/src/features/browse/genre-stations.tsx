@@ -1,0 +1,88 @@
+import type { Genre } from '@greek-radio/domain/names/genres';
+import backIcon from '@iconify-icons/ic/round-arrow-back';
+import { useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { worldStationsQuery } from '@/core/repositories/world-stations';
+import { browseText } from '@/locales/browse';
+import { commonText } from '@/locales/common';
+import { useLanguage, useText } from '@/locales/use-text';
+import { SCREEN_MARGIN } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { EmptyState, LoadingState } from '@/views/empty-state';
+import { IconButton } from '@/views/icon-button';
+import { PillButton } from '@/views/pill-button';
+import { StationListView } from '@/views/station-list-view';
+
+const PAGE_SIZE = 50;
+
+interface Props {
+  genre: Genre;
+  onBack(): void;
+}
+
+/** One genre's world stations, a page at a time. Next and previous go through all of them. */
+export function GenreStations({ genre, onBack }: Props): ReactNode {
+  const { colors } = useAppTheme();
+  const text = useText(browseText);
+  const common = useText(commonText);
+  const language = useLanguage();
+  const { data: world, isError, refetch } = useQuery(worldStationsQuery);
+  const [count, setCount] = useState(PAGE_SIZE);
+  const list = useMemo(
+    () => ({
+      id: `world/${genre.id}`,
+      stations: world?.filter(({ genres }) => genres.includes(genre.id)) ?? [],
+    }),
+    [world, genre],
+  );
+  const shown = useMemo(() => list.stations.slice(0, count), [list, count]);
+  useFocusEffect(
+    useCallback(() => {
+      if (process.env.EXPO_OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => back.remove();
+    }, [onBack]),
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+        {text.shownOf(shown.length, list.stations.length)}
+      </Text>
+      {shown.length < list.stations.length && (
+        <PillButton
+          mode="tonal"
+          label={text.showMore}
+          onPress={() => setCount(count + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+  const retry = { label: common.retry, run: () => void refetch() };
+
+  return (
+    <>
+      <View style={styles.header}>
+        <IconButton glyph={backIcon} label={text.backToGenres} onPress={onBack} />
+        <Text variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
+          {genre[language]}
+        </Text>
+      </View>
+      {world && <StationListView list={list} shown={shown} ListFooterComponent={footer} />}
+      {!world &&
+        (isError ? <EmptyState text={common.stationsFailed} action={retry} /> : <LoadingState />)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 8, paddingLeft: 4 },
+  title: { flex: 1 },
+  footer: { alignItems: 'center', gap: 8, padding: SCREEN_MARGIN },
+});

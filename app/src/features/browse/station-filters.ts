@@ -1,0 +1,41 @@
+import type { Station } from '@greek-radio/domain/models/station';
+import { placeName } from '@greek-radio/domain/names';
+import type { Language } from '@greek-radio/domain/names/language';
+
+export const FILTER_GENRES = ['news', 'sports', 'music', 'religious'];
+/** The region of stations that have none. A real region is never empty. */
+export const NO_REGION = '';
+
+/** An absent filter lets every station through. */
+export interface Filters {
+  genre?: string;
+  region?: string;
+}
+
+export const NO_FILTERS: Filters = {};
+
+/** A catalogue may name one region in either language, so regions go by their English names. */
+const regionOf = (station: Station): string => placeName(station.region ?? NO_REGION, 'en');
+
+/** Cyprus has a list of its own. Any other station, also one abroad, is listed under Greece. */
+export function stationsOf(country: 'GR' | 'CY', stations: readonly Station[]): Station[] {
+  return stations.filter((station) => (station.country === 'CY') === (country === 'CY'));
+}
+
+export function applyFilters(stations: readonly Station[], { genre, region }: Filters): Station[] {
+  return stations.filter(
+    (station) =>
+      (genre === undefined || station.genres.includes(genre)) &&
+      (region === undefined || regionOf(station) === region),
+  );
+}
+
+/** The regions that these stations have, in the language's order, and `NO_REGION` last. */
+export function regionsOf(stations: readonly Station[], language: Language): string[] {
+  const regions = new Set(stations.map(regionOf));
+  const hasUnplaced = regions.delete(NO_REGION);
+  const named = [...regions].sort((a, b) =>
+    placeName(a, language).localeCompare(placeName(b, language), language),
+  );
+  return hasUnplaced ? [...named, NO_REGION] : named;
+}

@@ -1,0 +1,62 @@
+import { WORLD_GENRES, type Genre } from '@greek-radio/domain/names/genres';
+import openIcon from '@iconify-icons/ic/round-chevron-right';
+import religiousIcon from '@iconify-icons/ic/round-church';
+import talkIcon from '@iconify-icons/ic/round-forum';
+import musicIcon from '@iconify-icons/ic/round-music-note';
+import newsIcon from '@iconify-icons/ic/round-newspaper';
+import sportsIcon from '@iconify-icons/ic/round-sports-soccer';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useLanguage } from '@/locales/use-text';
+import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
+import { Icon, type Glyph } from '@/views/icon';
+import { GenreStations } from './genre-stations';
+
+const SPOKEN_GENRE_ICONS: Record<string, Glyph> = {
+  news: newsIcon,
+  sports: sportsIcon,
+  talk: talkIcon,
+  religious: religiousIcon,
+};
+
+/** The world's genres, and then one genre's stations. */
+export function WorldStations(): ReactNode {
+  const language = useLanguage();
+  const [opened, setOpened] = useState<Genre>();
+  const close = useCallback(() => setOpened(undefined), []);
+
+  if (opened) return <GenreStations genre={opened} onBack={close} />;
+  return (
+    <ScrollView contentContainerStyle={styles.genres}>
+      {WORLD_GENRES.map((genre) => (
+        <Pressable
+          key={genre.id}
+          role="button"
+          onPress={() => setOpened(genre)}
+          style={({ pressed }) => [styles.genre, pressed && styles.pressed]}
+        >
+          <Icon glyph={SPOKEN_GENRE_ICONS[genre.id] ?? musicIcon} />
+          <Text variant="bodyLarge" style={styles.name}>
+            {genre[language]}
+          </Text>
+          <Icon glyph={openIcon} size={20} />
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  genres: { paddingVertical: 8 },
+  genre: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 12,
+  },
+  pressed: { opacity: 0.6 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import searchIcon from '@iconify-icons/ic/round-search';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '@/core/use-services';
+import { commonText } from '@/locales/common';
+import { searchText } from '@/locales/search';
+import { useText } from '@/locales/use-text';
+import { EmptyState } from '@/views/empty-state';
+import { NoticeStrip } from '@/views/notice-strip';
+import { Screen } from '@/views/screen';
+import { SearchField } from '@/views/search-field';
+import { TAPS_PASS_KEYBOARD } from '@/views/station-list-view';
+import { SearchResults } from './search-results';
+import { SEGMENTS, Segments, type Segment } from './segments';
+import { useSearch } from './use-search';
+
+export function SearchScreen(): ReactNode {
+  const common = useText(commonText);
+  const text = useText(searchText);
+  const online = useStore(useServices().network.store, (state) => state.online);
+  const [typed, setTyped] = useState('');
+  const search = useSearch(typed);
+  const [chosen, setChosen] = useState<Segment>();
+  // Until the listener chooses, a segment that found nothing gives way to the next.
+  const segment = chosen ?? SEGMENTS.find((one) => search[one].items?.length !== 0) ?? 'stations';
+  const type = (value: string): void => {
+    setTyped(value);
+    if (value === '') setChosen(undefined);
+  };
+
+  return (
+    <Screen kind="tab" title={common.search}>
+      {!online && <NoticeStrip text={common.offline} />}
+      <SearchField label={text.field} value={typed} onChange={type} />
+      {search.query ? (
+        <>
+          <Segments search={search} chosen={segment} onChoose={setChosen} />
+          <SearchResults search={search} segment={segment} />
+        </>
+      ) : (
+        <ScrollView {...TAPS_PASS_KEYBOARD}>
+          <EmptyState glyph={searchIcon} text={text.invitation} detail={text.invitationDetail} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
