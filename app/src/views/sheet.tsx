@@ -4,8 +4,8 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import closeIcon from '@iconify-icons/ic/round-close';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
 import { IconButton } from './icon-button';
+import { useBackButton } from './use-back-button';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -24,14 +25,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { colors } = useAppTheme();
   const { close } = useText(commonText);
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

@@ -1,12 +1,14 @@
 import openIcon from '@iconify-icons/ic/round-arrow-drop-down';
-import chosenIcon from '@iconify-icons/ic/round-check';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/icon';
+import { RadioGroup } from '@/views/radio-group';
 import { Sheet } from '@/views/sheet';
+
+const ALL = '*';
 
 interface Props {
   title: string;
@@ -23,52 +25,46 @@ export function FilterMenu(props: Props): ReactNode {
   const { title, allLabel, choices, labelOf, chosen, onChoose } = props;
   const { colors } = useAppTheme();
   const [isOpen, setOpen] = useState(false);
-  const label = (choice?: string): string => (choice === undefined ? allLabel : labelOf(choice));
+  const names = Object.fromEntries([
+    [ALL, allLabel] as const,
+    ...choices.map((id) => [id, labelOf(id)] as const),
+  ]);
+  const label = chosen === undefined ? allLabel : labelOf(chosen);
   const chipColours =
     chosen === undefined
       ? { borderColor: colors.outline }
       : { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer };
-  const choose = (choice?: string): void => {
+  const choose = (choice: string): void => {
     setOpen(false);
-    onChoose(choice);
+    onChoose(choice === ALL ? undefined : choice);
   };
 
   return (
     <>
       <Pressable
         role="button"
-        aria-label={`${title}: ${label(chosen)}`}
+        aria-label={`${title}: ${label}`}
         aria-expanded={isOpen}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <View style={[styles.chip, chipColours]}>
           <Text variant="labelLarge" numberOfLines={1} style={styles.chipLabel}>
-            {label(chosen)}
+            {label}
           </Text>
           <Icon glyph={openIcon} />
         </View>
       </Pressable>
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={title}>
-            {[undefined, ...choices].map((choice) => (
-              <Pressable
-                key={label(choice)}
-                role="radio"
-                aria-checked={choice === chosen}
-                onPress={() => choose(choice)}
-                style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
-              >
-                <Text
-                  variant="bodyLarge"
-                  style={[styles.choiceLabel, choice === chosen && { color: colors.primary }]}
-                >
-                  {label(choice)}
-                </Text>
-                {choice === chosen && <Icon glyph={chosenIcon} color={colors.primary} />}
-              </Pressable>
-            ))}
+          <View style={styles.choices}>
+            <RadioGroup
+              label={title}
+              choices={[ALL, ...choices]}
+              names={names}
+              chosen={chosen ?? ALL}
+              onChoose={choose}
+            />
           </View>
         </Sheet>
       )}
@@ -89,12 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: 8,
   },
   chipLabel: { flexShrink: 1 },
-  choice: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 20,
-    paddingVertical: 4,
-  },
-  choiceLabel: { flex: 1 },
+  choices: { paddingHorizontal: 20 },
 });

@@ -1,9 +1,9 @@
 import type { Genre } from '@greek-radio/domain/names/genres';
 import backIcon from '@iconify-icons/ic/round-arrow-back';
 import { useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { worldStationsQuery } from '@/core/repositories/world-stations';
 import { browseText } from '@/locales/browse';
@@ -15,6 +15,7 @@ import { EmptyState, LoadingState } from '@/views/empty-state';
 import { IconButton } from '@/views/icon-button';
 import { PillButton } from '@/views/pill-button';
 import { StationListView } from '@/views/station-list-view';
+import { useBackButton } from '@/views/use-back-button';
 
 const PAGE_SIZE = 50;
 
@@ -39,16 +40,7 @@ export function GenreStations({ genre, onBack }: Props): ReactNode {
     [world, genre],
   );
   const shown = useMemo(() => list.stations.slice(0, count), [list, count]);
-  useFocusEffect(
-    useCallback(() => {
-      if (process.env.EXPO_OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => back.remove();
-    }, [onBack]),
-  );
+  useBackButton(onBack, useIsFocused());
 
   const footer = (
     <View style={styles.footer}>

@@ -18,7 +18,7 @@ import { MeanderBand } from '@/views/meander-band';
 import { Screen } from '@/views/screen';
 import { SectionHeading } from '@/views/section-heading';
 import { FavouritesRow } from './favourites-row';
-import { OfflineStrip } from './offline-strip';
+import { OfflineStrip } from '@/views/offline-strip';
 import { HEART_REACH, StationTile } from './station-tile';
 import { Top50Card } from './top-50-card';
 

@@ -1,13 +1,11 @@
 import searchIcon from '@iconify-icons/ic/round-search';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useStore } from 'zustand';
-import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { searchText } from '@/locales/search';
 import { useText } from '@/locales/use-text';
 import { EmptyState } from '@/views/empty-state';
-import { NoticeStrip } from '@/views/notice-strip';
+import { OfflineStrip } from '@/views/offline-strip';
 import { Screen } from '@/views/screen';
 import { SearchField } from '@/views/search-field';
 import { TAPS_PASS_KEYBOARD } from '@/views/station-list-view';
@@ -18,7 +16,6 @@ import { useSearch } from './use-search';
 export function SearchScreen(): ReactNode {
   const common = useText(commonText);
   const text = useText(searchText);
-  const online = useStore(useServices().network.store, (state) => state.online);
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
   const [chosen, setChosen] = useState<Segment>();
@@ -31,7 +28,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen kind="tab" title={common.search}>
-      {!online && <NoticeStrip text={common.offline} />}
+      <OfflineStrip />
       <SearchField label={text.field} value={typed} onChange={type} />
       {search.query ? (
         <>

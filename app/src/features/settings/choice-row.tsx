@@ -10,7 +10,7 @@ import { useAppTheme } from '@/theme/theme';
 import { ActionRow } from '@/views/action-row';
 import type { Glyph } from '@/views/icon';
 import { Sheet } from '@/views/sheet';
-import { RadioGroup } from './radio-group';
+import { RadioGroup } from '@/views/radio-group';
 
 interface Props {
   name: 'quality' | 'theme' | 'language';

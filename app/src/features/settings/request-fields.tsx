@@ -6,7 +6,7 @@ import { stationRequestText } from '@/locales/station-request';
 import { useText } from '@/locales/use-text';
 import { FONT } from '@/theme/fonts';
 import { useAppTheme } from '@/theme/theme';
-import { RadioGroup } from './radio-group';
+import { RadioGroup } from '@/views/radio-group';
 import { REQUEST_TYPES, type StationRequest } from './station-request';
 
 interface FieldProps {

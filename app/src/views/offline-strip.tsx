@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
-import { NoticeStrip } from '@/views/notice-strip';
+import { NoticeStrip } from './notice-strip';
 
 /** Only while Home is in front: it stays mounted behind screens that say this themselves. */
 export function OfflineStrip(): ReactNode {

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
+import { Icon } from './icon';
 
 interface Props<Choice extends string> {
   label: string;
