@@ -31,7 +31,11 @@ export interface Backend {
 export async function startBackend(settings: Settings, options: BackendOptions): Promise<Backend> {
   const { webRoot, log } = options;
   const stations = await loadStations(settings.stationsFile, log);
-  const watcher = new TitleWatcher();
+  const watcher = new TitleWatcher(stations, {
+    maxKbps: settings.watchMaxKbps,
+    timing: options.watchTiming,
+    onNoStationReachable: options.onNoStationReachable,
+  });
 
   // There is no request log: it would tell who listens to which station.
   const app = Fastify({
@@ -64,7 +68,10 @@ export async function startBackend(settings: Settings, options: BackendOptions):
         await app.register(bridgeRoutes, { stations: [...world, ...stations] });
       }
     }
-    return { url: await listen(app, settings), close: () => app.close() };
+    app.addHook('preClose', async () => watcher.stop());
+    const url = await listen(app, settings);
+    watcher.start();
+    return { url, close: () => app.close() };
   } catch (error) {
     await app.close();
     throw error;

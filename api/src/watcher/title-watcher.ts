@@ -1,13 +1,121 @@
-import type { Track } from '@greek-radio/domain/models/now-playing';
+import { setMaxListeners } from 'node:events';
+import { matchScore, prepareQuery } from '@greek-radio/domain/matching/text-match';
+import type { StationOnAir } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
+import { Allowance } from './allowance';
+import { HeldConnections } from './held-connections';
+import { ProbeRota } from './probe-rota';
+import { WATCH_TIMING, type WatchTiming } from './watch-timing';
+import { WatchedStation, type HeardListener } from './watched-station';
 
-export type HeardListener = (station: Station, track: Track, at: number) => void;
+/** Probes are guaranteed what they need, up to this much of the budget. The rest is for holds. */
+const MAX_PROBE_SHARE = 0.6;
+const UNRANKED = Number.MAX_SAFE_INTEGER;
 
+export interface WatcherOptions {
+  /** With 0, no station is ever contacted. */
+  maxKbps: number;
+  timing?: Partial<WatchTiming>;
+  onNoStationReachable?(): void;
+}
+
+/** Knows what the listed stations are playing. Unknown ids are left out of its answers. */
 export class TitleWatcher {
+  private readonly byId = new Map<string, WatchedStation>();
+  private readonly readable: Set<WatchedStation>;
   private readonly listeners: HeardListener[] = [];
+  private readonly stopped = new AbortController();
+  private readonly timing: WatchTiming;
+  private readonly probes: ProbeRota;
+  private readonly holds: HeldConnections;
+  private ticker: NodeJS.Timeout | undefined;
 
-  /** Calls `listener` on every read that confirms a title, changed or not. */
+  constructor(stations: Station[], { maxKbps, onNoStationReachable, ...options }: WatcherOptions) {
+    const timing = (this.timing = { ...WATCH_TIMING, ...options.timing });
+    const announce: HeardListener = (...heard) => this.listeners.forEach((tell) => tell(...heard));
+    for (const station of stations.toSorted((a, b) => rankOf(a) - rankOf(b))) {
+      this.byId.set(station.id, new WatchedStation(station, timing.titleLifeMs, announce));
+    }
+    this.readable = new Set([...this.byId.values()].filter(({ urls }) => maxKbps && urls.length));
+
+    const { signal } = this.stopped;
+    setMaxListeners(0, signal);
+    const allowance = new Allowance(maxKbps);
+    this.probes = new ProbeRota([...this.readable], {
+      timing,
+      allowance,
+      signal,
+      isFollowed: (watched) => this.holds.isFollowed(watched),
+      onNoStationReachable,
+    });
+    const holdKbps = maxKbps - Math.min(this.probes.neededKbps, maxKbps * MAX_PROBE_SHARE);
+    this.holds = new HeldConnections({
+      timing,
+      signal,
+      allowance: new Allowance(holdKbps, allowance),
+    });
+  }
+
+  start(): void {
+    if (this.readable.size === 0) return;
+    this.ticker = setInterval(() => {
+      this.holds.tick(Date.now());
+      this.probes.tick(Date.now());
+    }, this.timing.tickMs);
+  }
+
+  stop(): void {
+    clearInterval(this.ticker);
+    this.stopped.abort();
+  }
+
+  /** Calls `listener` on every read that confirms a song's title, changed or not. */
   onHeard(listener: HeardListener): void {
     this.listeners.push(listener);
   }
+
+  /** True until each station has had its first try since the searches began. */
+  get isSweeping(): boolean {
+    return this.probes.isSweeping;
+  }
+
+  /** The stations whose title matches, best first. Keeps every station probed for a while. */
+  search(text: string, limit: number): StationOnAir[] {
+    const now = Date.now();
+    this.probes.noteSearch(now);
+    const query = prepareQuery(text);
+    const found: { score: number; watched: WatchedStation }[] = [];
+    for (const watched of this.readable) {
+      const title = watched.titleWithin(this.timing.titleLifeMs, now);
+      const score = title ? matchScore(query, title.words) : 0;
+      if (score > 0) found.push({ score, watched });
+    }
+    found.sort((a, b) => b.score - a.score);
+    return found.slice(0, limit).map(({ watched }) => this.withSong(watched, now));
+  }
+
+  /** The stations with the songs that are already known. Starts no reading. */
+  lookUp(ids: string[]): StationOnAir[] {
+    const now = Date.now();
+    return ids.flatMap((id) => this.byId.get(id) ?? []).map((one) => this.withSong(one, now));
+  }
+
+  /** The station with its title, if that is current. Asks for a connection to be held to it. */
+  follow(id: string): StationOnAir[] {
+    const watched = this.byId.get(id);
+    if (!watched) return [];
+    const now = Date.now();
+    if (this.readable.has(watched)) this.holds.noteListener(watched, now);
+    const nowPlaying = watched.titleWithin(this.timing.currentMs, now)?.nowPlaying;
+    return [{ ...watched.station, nowPlaying }];
+  }
+
+  private withSong(watched: WatchedStation, now: number): StationOnAir {
+    const nowPlaying = watched.titleWithin(this.timing.titleLifeMs, now)?.nowPlaying;
+    return nowPlaying?.rawTitle ? { ...watched.station, nowPlaying } : watched.station;
+  }
+}
+
+function rankOf(station: Station): number {
+  return station.rank ?? UNRANKED;
 }

@@ -14,9 +14,7 @@ export interface WatchTiming {
   currentMs: number;
   /** The deadline of a probe, and the longest silence on a held connection. */
   patienceMs: number;
-  /** The longest back-off of a dead station, or one that sends no titles. */
-  maxBackOffMs: number;
-  /** How often the watcher looks for work that is due. */
+  /** How often the watcher looks for work that is due. A host gets one probe a tick at most. */
   tickMs: number;
 }
 
@@ -28,6 +26,5 @@ export const WATCH_TIMING: WatchTiming = {
   titleLifeMs: 180_000,
   currentMs: 8_000,
   patienceMs: 10_000,
-  maxBackOffMs: 1_800_000,
   tickMs: 100,
 };

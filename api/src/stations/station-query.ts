@@ -1,0 +1,44 @@
+import { HttpError } from '../http-error';
+
+export const MAX_SEARCH_LENGTH = 200;
+export const MAX_IDS = 50;
+const MAX_ID_LENGTH = 100;
+const PARAMETERS = ['playing', 'ids', 'listening'] as const;
+
+export type RawStationQuery = Partial<Record<(typeof PARAMETERS)[number], string | string[]>>;
+
+export type StationQuery =
+  | { kind: 'catalogue' }
+  | { kind: 'playing'; text: string }
+  | { kind: 'ids'; ids: string[] }
+  | { kind: 'listening'; id: string };
+
+/** What a `GET /stations` asks for. Anything unclear or past a limit is a 400 that says why. */
+export function parseStationQuery(query: RawStationQuery): StationQuery {
+  const [kind, another] = PARAMETERS.filter((name) => query[name] !== undefined);
+  if (!kind) return { kind: 'catalogue' };
+  if (another) throw new HttpError(400, `Give either "${kind}" or "${another}", not both.`);
+  const given = query[kind];
+  if (typeof given !== 'string') throw new HttpError(400, `Give "${kind}" only once.`);
+  const value = given.trim();
+  if (value === '') throw new HttpError(400, `"${kind}" is empty.`);
+
+  switch (kind) {
+    case 'playing':
+      return { kind, text: bounded('"playing"', value, MAX_SEARCH_LENGTH) };
+    case 'listening':
+      return { kind, id: bounded('"listening"', value, MAX_ID_LENGTH) };
+    case 'ids': {
+      const ids = value.split(',').map((id) => bounded('An id', id.trim(), MAX_ID_LENGTH));
+      if (ids.length > MAX_IDS) {
+        throw new HttpError(400, `"ids" lists ${ids.length} stations; the limit is ${MAX_IDS}.`);
+      }
+      return { kind, ids: [...new Set(ids)] };
+    }
+  }
+}
+
+function bounded(what: string, text: string, max: number): string {
+  if (text.length <= max) return text;
+  throw new HttpError(400, `${what} has ${text.length} characters; the limit is ${max}.`);
+}

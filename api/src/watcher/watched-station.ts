@@ -1,0 +1,70 @@
+import { prepareText, type PreparedText } from '@greek-radio/domain/matching/text-match';
+import type { NowPlaying, Track } from '@greek-radio/domain/models/now-playing';
+import type { Station } from '@greek-radio/domain/models/station';
+import { stationAddresses } from '@greek-radio/domain/station-addresses';
+import { addressKind } from '@greek-radio/domain/stream/address-kind';
+
+export type HeardListener = (station: Station, track: Track, at: number) => void;
+
+export interface Title {
+  /** Its `rawTitle` is empty when the station reports no song. */
+  readonly nowPlaying: NowPlaying;
+  readonly words: PreparedText;
+  confirmedAt: number;
+}
+
+const USUAL_KBPS = 128;
+
+/** What the watcher knows of one station: its title, and which of its addresses to read. */
+export class WatchedStation {
+  /** HLS has no titles that we can read, so a station may have none. */
+  readonly urls: string[];
+  /** As listed, until it has been measured. */
+  kbps: number;
+  hasNamedASong = false;
+  private urlIndex = 0;
+  private title: Title | undefined;
+
+  constructor(
+    readonly station: Station,
+    private readonly titleLifeMs: number,
+    private readonly onHeard: HeardListener,
+  ) {
+    this.urls = stationAddresses(station)
+      .map(({ url }) => url)
+      .filter((url) => addressKind(url) !== 'hls');
+    this.kbps = station.bitrateKbps ?? USUAL_KBPS;
+  }
+
+  get url(): string {
+    return this.urls[this.urlIndex] ?? this.station.streamUrl;
+  }
+
+  /** A probe and a held connection may both fail on one address; that moves on only once. */
+  moveOnFrom(url: string): void {
+    if (url === this.url) this.urlIndex = (this.urlIndex + 1) % this.urls.length;
+  }
+
+  /** Takes a title just read, changed or not. Null means that the station reports no song. */
+  hear(track: Track | null): void {
+    const now = Date.now();
+    const rawTitle = track?.rawTitle ?? '';
+    const known = this.titleWithin(this.titleLifeMs, now);
+    if (known?.nowPlaying.rawTitle === rawTitle) known.confirmedAt = now;
+    else {
+      const updatedAt = new Date(now).toISOString();
+      this.title = {
+        nowPlaying: { stationId: this.station.id, ...track, rawTitle, updatedAt },
+        words: prepareText(rawTitle),
+        confirmedAt: now,
+      };
+    }
+    if (!track) return;
+    this.hasNamedASong = true;
+    this.onHeard(this.station, track, now);
+  }
+
+  titleWithin(ageMs: number, now: number): Title | undefined {
+    return this.title && now - this.title.confirmedAt <= ageMs ? this.title : undefined;
+  }
+}
