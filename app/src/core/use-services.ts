@@ -7,6 +7,7 @@ import type { OnAir } from './repositories/on-air';
 import type { Backend } from './services/network/backend';
 import type { Network } from './services/network/network-state';
 import type { Playback } from './services/playback/playback';
+import type { RecordingServices } from './services/recording/create-recording-services';
 import type { Settings } from './services/settings';
 import type { SoundFocus } from './services/sound-focus';
 import type { Titles } from './services/titles/titles';
@@ -15,7 +16,7 @@ import type { Traffic } from './services/traffic';
 import type { Usage } from './services/usage/create-usage';
 
 /** What screens may use. The shell builds it once. */
-export interface Services {
+export interface Services extends RecordingServices {
   backend: Backend;
   catalogue: Catalogue;
   favourites: Favourites;

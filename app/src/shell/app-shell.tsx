@@ -19,7 +19,7 @@ export function AppShell(): ReactNode {
     <ServicesContext value={services}>
       <QueryClientProvider client={queries}>
         <AppearanceProvider>
-          <ActionSheetProvider>
+          <ActionSheetProvider useNativeDriver={process.env.EXPO_OS !== 'web'}>
             <RootStack />
           </ActionSheetProvider>
         </AppearanceProvider>

@@ -11,6 +11,7 @@ import { createStationAccess } from '@/core/services/network/create-station-acce
 import { watchNetwork } from '@/core/services/network/watch-network';
 import { createRadio } from '@/core/services/playback/create-radio';
 import { rememberLastStation } from '@/core/services/playback/last-station';
+import { createRecordingServices } from '@/core/services/recording/create-recording-services';
 import { Settings } from '@/core/services/settings';
 import { SoundFocus } from '@/core/services/sound-focus';
 import { Toasts } from '@/core/services/toasts';
@@ -47,6 +48,15 @@ export function createServices(): RunningServices {
   const { playback, titles } = radio;
   rememberLastStation(playback, catalogue, memory);
   const usage = createUsage({ database, network, playback, settings, traffic });
+  const recording = createRecordingServices({
+    access,
+    database,
+    radio,
+    settings,
+    soundFocus,
+    toasts,
+    traffic,
+  });
 
   const freshenCatalogue = (): void => void catalogue.refreshIfStale();
   freshenCatalogue();
@@ -57,6 +67,7 @@ export function createServices(): RunningServices {
 
   return {
     services: {
+      ...recording,
       backend,
       catalogue,
       favourites,
@@ -74,6 +85,8 @@ export function createServices(): RunningServices {
     },
     dispose() {
       appState.remove();
+      recording.voiceRecorder.stop();
+      recording.recordingPlayer.dispose();
       radio.dispose();
       usage.dispose();
       network.dispose();

@@ -13,6 +13,7 @@ import { FavouriteButton } from './favourite-button';
 import { IconButton } from './icon-button';
 import { Marquee } from './marquee';
 import { PillButton } from './pill-button';
+import { RecordingMark } from './recording-mark';
 import { StationArtwork } from './station-artwork';
 import { trackLine } from './track-line';
 import { usePlaybackStatus } from './use-playback';
@@ -80,6 +81,7 @@ function Summary({
           </Marquee>
         </View>
       </View>
+      <RecordingMark />
       {isWaiting && <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />}
     </Pressable>
   );

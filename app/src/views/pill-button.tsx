@@ -7,6 +7,8 @@ import { Icon, type Glyph } from './icon';
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label doesn't name the action. */
+  spokenLabel?: string;
   onPress(): void;
   glyph?: Glyph;
   mode?: 'filled' | 'tonal' | 'text';
@@ -31,7 +33,7 @@ export function PillButton(props: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={props.spokenLabel ?? label}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

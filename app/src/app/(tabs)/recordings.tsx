@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/views/not-found-screen';
+export { RecordingsScreen as default } from '@/features/recordings/recordings-screen';

@@ -15,6 +15,18 @@ const MIGRATIONS = [
      kind TEXT NOT NULL,
      bytes INTEGER NOT NULL,
      PRIMARY KEY (date, network, kind)
+   );
+   CREATE TABLE recordings (
+     id TEXT PRIMARY KEY,
+     kind TEXT NOT NULL,
+     stationId TEXT,
+     stationName TEXT,
+     title TEXT NOT NULL,
+     filePath TEXT NOT NULL,
+     durationSec INTEGER NOT NULL,
+     sizeBytes INTEGER NOT NULL,
+     createdAt TEXT NOT NULL,
+     state TEXT NOT NULL
    )`,
 ];
 

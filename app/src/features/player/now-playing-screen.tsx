@@ -17,8 +17,10 @@ import { ContactButton } from './contact-button';
 import { DataMeter } from './data-meter';
 import { MainAction } from './main-action';
 import { PlayerControls } from './player-controls';
+import { RecordButton } from './record-button';
 import { ShareButton } from './share-button';
 import { TrackDetails } from './track-details';
+import { VoiceMessageButton } from './voice-message-button';
 
 export function NowPlayingScreen(): ReactNode {
   const station = useStore(useServices().playback.store, (state) => state.station);
@@ -50,6 +52,8 @@ function Player({ station }: { station: Station }): ReactNode {
           <MainAction tint={tint} />
           <PlayerControls station={station} tint={tint} />
           <View style={styles.quietRow}>
+            <RecordButton />
+            <VoiceMessageButton />
             <ShareButton station={station} />
             <ContactButton station={station} />
           </View>

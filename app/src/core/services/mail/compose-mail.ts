@@ -1,6 +1,8 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import type { MailDraft, MailOutcome } from './mail-draft';
 
+export const CAN_ATTACH: boolean = true;
+
 /** Settles once the composer has closed. Rejects if it is there but fails. */
 export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
   const { to, subject, body, attachment } = draft;

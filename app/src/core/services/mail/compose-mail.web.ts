@@ -1,6 +1,8 @@
 import { followLink } from '../follow-link.web';
 import type { MailDraft, MailOutcome } from './mail-draft';
 
+export const CAN_ATTACH: boolean = false;
+
 /** A mailto link can't carry a file, so the attachment is downloaded for the listener to add. */
 export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
   const { to = '', subject, body, attachment } = draft;

@@ -42,6 +42,8 @@ export interface Radio {
   titles: Titles;
   /** Fires at least twice a second while sound is wanted, with the screen off too. */
   ticks: Emitter;
+  /** Leaves the lock screen to another player, until the radio next changes state. */
+  freeLockScreen(): void;
   dispose(): void;
 }
 
@@ -115,6 +117,7 @@ export function createRadio(parts: RadioParts): Radio {
     playback,
     titles,
     ticks,
+    freeLockScreen: () => output.freeLockScreen(),
     dispose() {
       playback.pause();
       output.release();

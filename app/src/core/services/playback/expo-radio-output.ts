@@ -51,7 +51,11 @@ export class ExpoRadioOutput implements RadioOutput {
     this.ticker.stop();
     if (!this.createdPlayer) return;
     this.load(null, 'nothing');
-    this.player.clearLockScreenControls();
+    this.freeLockScreen();
+  }
+
+  freeLockScreen(): void {
+    this.createdPlayer?.clearLockScreenControls();
     this.holdsLockScreen = false;
   }
 

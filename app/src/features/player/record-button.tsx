@@ -1,0 +1,39 @@
+import recordIcon from '@iconify-icons/ic/round-radio-button-checked';
+import stopIcon from '@iconify-icons/ic/round-stop';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/core/use-services';
+import { recordingsText } from '@/locales/recordings';
+import { useText } from '@/locales/use-text';
+import { useAppTheme } from '@/theme/theme';
+import { formatDuration } from '@/views/format-duration';
+import { IconButton } from '@/views/icon-button';
+import { PillButton } from '@/views/pill-button';
+
+export function RecordButton(): ReactNode {
+  const { recorder, network, toasts } = useServices();
+  const seconds = useStore(recorder.store, (state) => state.active?.seconds);
+  const { colors } = useAppTheme();
+  const text = useText(recordingsText);
+
+  const start = (): void => {
+    // First, so that a refusal takes its place.
+    if (network.store.getState().kind === 'cellular') toasts.show({ text: text.doublesTraffic });
+    void recorder.start();
+  };
+
+  if (seconds === undefined) {
+    return (
+      <IconButton glyph={recordIcon} label={text.record} color={colors.tertiary} onPress={start} />
+    );
+  }
+  return (
+    <PillButton
+      glyph={stopIcon}
+      label={formatDuration(seconds)}
+      spokenLabel={text.stopRecording}
+      tint={{ button: colors.tertiary, onButton: colors.onTertiary }}
+      onPress={() => recorder.stop()}
+    />
+  );
+}

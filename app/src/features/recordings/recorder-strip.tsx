@@ -1,0 +1,58 @@
+import stopIcon from '@iconify-icons/ic/round-stop';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useServices } from '@/core/use-services';
+import { recordingsText, stopMessage } from '@/locales/recordings';
+import { useText } from '@/locales/use-text';
+import { SCREEN_MARGIN } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { formatDuration } from '@/views/format-duration';
+import { IconButton } from '@/views/icon-button';
+import { NoticeStrip } from '@/views/notice-strip';
+
+/** The recording under way, or why the last one ended by itself. */
+export function RecorderStrip(): ReactNode {
+  const { recorder } = useServices();
+  const { active, interrupted } = useStore(recorder.store);
+  const { colors } = useAppTheme();
+  const text = useText(recordingsText);
+  if (interrupted) {
+    const dismiss = (): void => recorder.dismissInterruption();
+    return <NoticeStrip text={stopMessage(interrupted, text)} onDismiss={dismiss} />;
+  }
+  if (!active) return null;
+
+  const ink = { color: colors.onTertiaryContainer };
+  return (
+    <View style={[styles.strip, { backgroundColor: colors.tertiaryContainer }]}>
+      <View style={styles.text}>
+        <Text variant="titleMedium" numberOfLines={1} style={ink}>
+          {active.stationName}
+        </Text>
+        <Text variant="bodyMedium" style={ink}>
+          {`${text.recordingNow} · ${formatDuration(active.seconds)}`}
+        </Text>
+      </View>
+      <IconButton
+        glyph={stopIcon}
+        label={text.stopRecording}
+        background={colors.tertiary}
+        color={colors.onTertiary}
+        onPress={() => recorder.stop()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  text: { flex: 1 },
+});

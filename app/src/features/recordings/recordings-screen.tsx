@@ -1,0 +1,76 @@
+import recordingsIcon from '@iconify-icons/ic/round-graphic-eq';
+import moreIcon from '@iconify-icons/ic/round-more-vert';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { StoredRecording } from '@/core/repositories/recordings';
+import { useServices } from '@/core/use-services';
+import { commonText } from '@/locales/common';
+import { recordingsText } from '@/locales/recordings';
+import { useText } from '@/locales/use-text';
+import { ConfirmDialog } from '@/views/confirm-dialog';
+import { EmptyState, LoadingState } from '@/views/empty-state';
+import { IconButton } from '@/views/icon-button';
+import { RecordingRow } from '@/views/recording-row';
+import { Screen } from '@/views/screen';
+import { useRecordingActions } from '@/views/use-recording-actions';
+import { RecorderStrip } from './recorder-strip';
+import { RenameDialog } from './rename-dialog';
+import { useMenu } from './use-menu';
+
+export function RecordingsScreen(): ReactNode {
+  const { status, entries } = useStore(useServices().recordings.store);
+  const { share, remove } = useRecordingActions();
+  const showMenu = useMenu();
+  const title = useText(commonText).recordings;
+  const text = useText(recordingsText);
+  const [renaming, setRenaming] = useState<StoredRecording>();
+  const [deleting, setDeleting] = useState<StoredRecording>();
+
+  const openMenu = (recording: StoredRecording): void =>
+    showMenu(recording.title, [
+      { label: text.rename, run: () => setRenaming(recording) },
+      { label: text.share, run: () => void share(recording) },
+      { label: text.delete, run: () => setDeleting(recording), isDestructive: true },
+    ]);
+  const placeholder = {
+    loading: <LoadingState />,
+    failed: <EmptyState text={text.loadFailed} />,
+    ready: <EmptyState glyph={recordingsIcon} text={text.empty} detail={text.emptyHint} />,
+  }[status];
+
+  return (
+    <Screen kind="tab" title={title}>
+      <RecorderStrip />
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        // A new recording goes on top, where it has to be seen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={placeholder}
+        renderItem={({ item }) => (
+          <RecordingRow recording={item}>
+            <IconButton
+              glyph={moreIcon}
+              label={text.options(item.title)}
+              onPress={() => openMenu(item)}
+            />
+          </RecordingRow>
+        )}
+      />
+      {renaming && <RenameDialog recording={renaming} onClose={() => setRenaming(undefined)} />}
+      {deleting && (
+        <ConfirmDialog
+          title={text.deleteQuestion}
+          message={text.deleteWarning(deleting.title)}
+          confirmLabel={text.delete}
+          onCancel={() => setDeleting(undefined)}
+          onConfirm={() => {
+            setDeleting(undefined);
+            void remove(deleting);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import type { StoredRecording } from '@/core/repositories/recordings';
+import { MAX_TITLE_LENGTH } from '@/core/services/recording/limits';
+import { useServices } from '@/core/use-services';
+import { recordingsText } from '@/locales/recordings';
+import { useText } from '@/locales/use-text';
+import { ConfirmDialog } from '@/views/confirm-dialog';
+import { TextField } from '@/views/text-field';
+
+interface Props {
+  recording: StoredRecording;
+  onClose(): void;
+}
+
+export function RenameDialog({ recording, onClose }: Props): ReactNode {
+  const { recordings } = useServices();
+  const text = useText(recordingsText);
+  const [title, setTitle] = useState(recording.title);
+  const [error, setError] = useState<string>();
+
+  const save = (): void => {
+    if (!title.trim()) return setError(text.nameMissing);
+    recordings.rename(recording.id, title.trim()).then(onClose, () => setError(text.renameFailed));
+  };
+
+  return (
+    <ConfirmDialog title={text.rename} confirmLabel={text.save} onConfirm={save} onCancel={onClose}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={text.name}
+        value={title}
+        error={error}
+        maxLength={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+        onSubmitEditing={save}
+        onChangeText={(typed) => {
+          setTitle(typed);
+          setError(undefined);
+        }}
+      />
+    </ConfirmDialog>
+  );
+}
