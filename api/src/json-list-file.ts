@@ -65,7 +65,9 @@ async function readArray(file: string): Promise<unknown[]> {
 }
 
 function describe(error: NodeJS.ErrnoException): string {
-  if (error instanceof SyntaxError) return `it is not valid JSON (${error.message})`;
+  if (error instanceof SyntaxError) {
+    return `it is not valid JSON (${error.message.replace(/\s+/g, ' ')})`;
+  }
   if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') return 'save it as UTF-8';
   return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
 }

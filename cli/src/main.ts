@@ -2,6 +2,7 @@ import { OperatorError } from '@greek-radio/api/operator-error';
 import { readSettings, type Settings } from '@greek-radio/api/settings';
 import { Command } from 'commander';
 import { COMMANDS } from '../../scripts/launch/usage.js';
+import { runCheckStations } from './check-stations';
 import { runCheckVideos } from './check-videos';
 import { startDemo } from './demo';
 import type { Installation } from './installation';
@@ -22,6 +23,12 @@ export async function main(args: string[], installation: Installation): Promise<
   command('start').action(() => runUntilStopped(() => startApp(settings(), installation)));
   command('demo').action(() => runUntilStopped(() => startDemo(settings(DEMO_PORT), installation)));
   command('serve').action(() => runUntilStopped(() => startBackendAlone(settings())));
+  command('check-stations')
+    .option('--timeout <seconds>', 'how long each address gets', '15')
+    .option('--json', 'print the results as JSON')
+    .action(async (options: { timeout: string; json?: boolean }) => {
+      exitCode = await runCheckStations(settings(), { ...options, print: console.log });
+    });
   command('check-videos').action(async () => {
     exitCode = await runCheckVideos(settings(), { print: console.log });
   });

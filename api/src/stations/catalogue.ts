@@ -1,8 +1,9 @@
 import { stationSchema, type Station } from '@greek-radio/domain/models/station';
+import { z } from 'zod';
 import { readJsonList } from '../json-list-file';
 
 const listedStationSchema = stationSchema.extend({
-  source: stationSchema.shape.source.default('curated'),
+  source: z.string().toLowerCase().pipe(stationSchema.shape.source).default('curated'),
   genres: stationSchema.shape.genres.default([]),
 });
 
