@@ -15,7 +15,7 @@ export const usageText = defineText(
     resetFailed: "The counts couldn't be reset. Try again.",
     meter: (size: string) => `${size} this session`,
     meterNetworks: { wifi: 'Wi-Fi', cellular: 'Mobile data', none: 'No network' },
-    mobileDataNotice: 'You are listening on mobile data. Charges may apply.',
+    mobileDataNotice: 'You are listening on mobile data.',
   },
   {
     title: 'Χρήση δεδομένων',
@@ -30,8 +30,8 @@ export const usageText = defineText(
     resetQuestion: 'Να μηδενιστούν οι μετρήσεις;',
     resetWarning: 'Θα σβηστούν οι μετρήσεις όλων των ημερών. Η ενέργεια δεν αναιρείται.',
     resetFailed: 'Οι μετρήσεις δεν μηδενίστηκαν. Δοκιμάστε ξανά.',
-    meter: (size) => `${size} σε αυτή την ακρόαση`,
+    meter: (size) => `${size} μέχρι τώρα`,
     meterNetworks: { wifi: 'Wi-Fi', cellular: 'Δεδομένα κινητής', none: 'Χωρίς δίκτυο' },
-    mobileDataNotice: 'Ακούτε με δεδομένα κινητής. Ενδέχεται να υπάρξει χρέωση.',
+    mobileDataNotice: 'Ακούτε με δεδομένα κινητής.',
   },
 );

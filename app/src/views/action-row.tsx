@@ -75,7 +75,15 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   busy: { opacity: 0.5 },
-  track: { width: 52, height: 32, borderRadius: 16, borderWidth: 2, justifyContent: 'center' },
+  track: {
+    marginLeft: -8,
+    marginRight: -4,
+    width: 52,
+    height: 32,
+    borderRadius: 16,
+    borderWidth: 2,
+    justifyContent: 'center',
+  },
   thumbOn: { width: 24, height: 24, borderRadius: 12, marginLeft: 22 },
   thumbOff: { width: 16, height: 16, borderRadius: 8, marginLeft: 6 },
 });

@@ -6,7 +6,7 @@ import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { NoticeStrip } from './notice-strip';
 
-/** Only while Home is in front: it stays mounted behind screens that say this themselves. */
+/** Only on the screen in front, since the tabs behind it stay mounted. */
 export function OfflineStrip(): ReactNode {
   const isOnline = useStore(useServices().network.store, (state) => state.online);
   const { offline } = useText(commonText);

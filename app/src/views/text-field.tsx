@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FONT } from '@/theme/fonts';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 
-interface Props extends TextInputProps {
+interface Props extends ComponentProps<typeof TextInput> {
   label: string;
   error?: string;
 }

@@ -25,11 +25,10 @@ export function CarDisplay({ lines }: { lines: number }): ReactNode {
   const { status, isTrouble } = usePlaybackStatus();
   const whyNoStation = hasFailed ? text.stationsFailed : text.loading;
   const state = station ? status : whyNoStation;
-  const limits = { numberOfLines: lines, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
   return (
     <View style={styles.display}>
-      <Text {...limits} role="heading" style={styles.name}>
+      <Text numberOfLines={lines} allowFontScaling={false} role="heading" style={styles.name}>
         {station?.name ?? text.carMode}
       </Text>
       <View role="status" aria-live="polite">
@@ -43,7 +42,7 @@ export function CarDisplay({ lines }: { lines: number }): ReactNode {
         )}
       </View>
       {!state && track && (
-        <Text {...limits} style={styles.line}>
+        <Text numberOfLines={lines} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.line}>
           {trackLine(track)}
         </Text>
       )}

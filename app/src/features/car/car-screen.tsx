@@ -44,9 +44,6 @@ export function CarScreen(): ReactNode {
         <GestureDetector gesture={swipeUp}>
           <View collapsable={false} style={styles.content} onAccessibilityEscape={goBack}>
             <View style={styles.exitRow}>
-              <Text variant="titleSmall" maxFontSizeMultiplier={1.2} style={styles.hint}>
-                {text.swipeHint}
-              </Text>
               <IconButton
                 glyph={closeIcon}
                 label={text.exit}
@@ -55,6 +52,9 @@ export function CarScreen(): ReactNode {
                 color={CAR_COLOURS.text}
                 onPress={goBack}
               />
+              <Text variant="titleSmall" maxFontSizeMultiplier={1.2} style={styles.hint}>
+                {text.swipeHint}
+              </Text>
             </View>
             <CarDisplay lines={isLandscape ? 1 : 2} />
             <CarButtons isLandscape={isLandscape} />

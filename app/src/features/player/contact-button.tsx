@@ -38,7 +38,7 @@ export function ContactButton({ station }: { station: Station }): ReactNode {
     <>
       <IconButton glyph={contactIcon} label={text.contact} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Sheet title={name} onClose={() => setOpen(false)}>
+        <Sheet title={text.contact} onClose={() => setOpen(false)}>
           {address && (
             <ActionRow
               glyph={mailIcon}

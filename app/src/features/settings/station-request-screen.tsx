@@ -13,7 +13,7 @@ import { PillButton } from '@/views/pill-button';
 import { Screen } from '@/views/screen';
 import { useShareText } from '@/views/use-share-text';
 import { DiscardQuestion } from './discard-question';
-import { RequestTypeField, TextField } from './request-fields';
+import { RequestTypeField, TypedField } from './request-fields';
 import {
   requestDraft,
   stationRequestSchema,
@@ -58,8 +58,7 @@ export function StationRequestScreen(): ReactNode {
         >
           <Text variant="bodyLarge">{text.intro}</Text>
           {!teamAddress() && <NoticeStrip text={text.noTeamAddress} />}
-          <RequestTypeField control={control} />
-          <TextField
+          <TypedField
             control={control}
             name="stationName"
             autoCapitalize="words"
@@ -67,7 +66,7 @@ export function StationRequestScreen(): ReactNode {
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('streamUrl')}
           />
-          <TextField
+          <TypedField
             control={control}
             name="streamUrl"
             inputMode="url"
@@ -77,7 +76,7 @@ export function StationRequestScreen(): ReactNode {
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('contactEmail')}
           />
-          <TextField
+          <TypedField
             control={control}
             name="contactEmail"
             inputMode="email"
@@ -85,6 +84,8 @@ export function StationRequestScreen(): ReactNode {
             autoComplete="email"
             enterKeyHint="done"
           />
+          {/* Last, so that its error shows beside the button: it can't take the focus. */}
+          <RequestTypeField control={control} />
           <PillButton label={text.submit} disabled={formState.isSubmitting} onPress={openDraft} />
         </ScrollView>
         <DiscardQuestion hasChanges={formState.isDirty} onDiscard={() => reset()} />

@@ -12,7 +12,7 @@ import { useAppTheme } from '@/theme/theme';
 
 const NETWORKS: NetworkKind[] = ['wifi', 'cellular'];
 const LINES = ['stream', 'recording', 'title', 'total'] as const;
-const COLUMN_WIDTH = 88;
+const COLUMN_WIDTH = 80;
 
 interface Props {
   period: UsagePeriod;
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, maxWidth: '100%' },
   bold: { fontFamily: FONT.bold },
   figures: { flexDirection: 'row', marginLeft: 'auto' },
-  figure: { textAlign: 'right', paddingLeft: 8, fontVariant: ['tabular-nums'] },
+  figure: { textAlign: 'right', paddingLeft: 16, fontVariant: ['tabular-nums'] },
 });
