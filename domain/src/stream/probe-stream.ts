@@ -89,7 +89,9 @@ class Probe {
   }
 
   get isComplete(): boolean {
-    const isTitleSettled = this.hasTitle || !this.offersTitles || this.blocks >= MAX_EMPTY_BLOCKS;
+    // A blank title is often an advert, or older than a song later in the same burst.
+    const isTitleSettled =
+      Boolean(this.track) || !this.offersTitles || this.blocks >= MAX_EMPTY_BLOCKS;
     return (isTitleSettled && this.isBitrateSettled) || this.bytes >= MAX_PROBE_BYTES;
   }
 
