@@ -1,11 +1,11 @@
 import type { Station } from '@greek-radio/domain/models/station';
 import { queryOptions } from '@tanstack/react-query';
+import { readWorldList } from './read-world-list';
 
-/** The bundled world stations. They are read on first use, and a browser downloads them then. */
+/** The bundled world stations, read on first use. */
 export const worldStationsQuery = queryOptions({
   queryKey: ['world-stations'],
-  queryFn: async () =>
-    (await import('../../../../data/world-stations.json')).default as readonly Station[],
+  queryFn: async () => (await readWorldList()) as readonly Station[],
   staleTime: Infinity,
   gcTime: Infinity,
 });
