@@ -1,4 +1,10 @@
 import { FakePlayer } from './fake-player';
+import { recorderClass } from './fake-recorder';
+
+export { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from './fake-recorder';
+export const { RecordingPresets } = jest.requireActual(
+  require.resolve('expo-audio').replace(/index(\.[jt]s)$/, 'RecordingConstants$1'),
+);
 
 /** The phone's audio system, for a test to act on. */
 export const audioSystem = {
@@ -51,6 +57,8 @@ export const audioSystem = {
     Object.assign(this, { mode: undefined, isInCall: false, isLocked: false });
   },
 };
+
+export const AudioModule = { AudioRecorder: recorderClass(audioSystem) };
 
 export function createAudioPlayer(source, options) {
   const player = new FakePlayer(audioSystem, source, options);

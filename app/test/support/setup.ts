@@ -4,6 +4,7 @@ import { eraseKeyValues } from './fake-mmkv';
 import { eraseDatabases } from './fake-sqlite';
 import { closeEverything } from './opened';
 import { switchPhoneOff } from './phone';
+import { eraseFiles } from './setup-files';
 
 jest.doMock(require.resolve('expo-sqlite').replace(/index\.[jt]s$/, 'ExpoSQLite'), () =>
   jest.requireActual('./fake-sqlite'),
@@ -45,4 +46,5 @@ afterEach(async () => {
   setNetwork('wifi');
   eraseKeyValues();
   eraseDatabases();
+  eraseFiles();
 });
