@@ -104,6 +104,7 @@ export class ProbeRota {
     const { watched, backOff } = turn;
     const { url } = watched;
     let bytes = 0;
+    const startedAt = performance.now();
 
     turn.dueAt = Infinity;
     this.running++;
@@ -113,8 +114,9 @@ export class ProbeRota {
       country: watched.station.country,
       onBytes: (count) => (bytes += count),
     }).catch(() => undefined);
-    // A failure that brought no audio pays only for what it read.
-    if (!result || bytes > PROBE_BYTES) allowance.spend(bytes - PROBE_BYTES);
+    // A working station sent its burst and then live audio, whether or not all of it was read.
+    const liveBytes = ((performance.now() - startedAt) / 1000) * watched.kbps * BYTES_PER_KILOBIT;
+    allowance.spend(Math.max(bytes, result ? PROBE_BYTES + liveBytes : 0) - PROBE_BYTES);
     this.running--;
     if (signal.aborted) return;
 

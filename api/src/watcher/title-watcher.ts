@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { matchScore, prepareQuery } from '@greek-radio/domain/matching/text-match';
-import type { StationOnAir } from '@greek-radio/domain/models/now-playing';
+import type { NowPlaying, StationOnAir } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
 import { Allowance } from './allowance';
 import { HeldConnections } from './held-connections';
@@ -10,6 +10,8 @@ import { WatchedStation, type HeardListener } from './watched-station';
 
 /** Probes are guaranteed what they need, up to this much of the budget. The rest is for holds. */
 const MAX_PROBE_SHARE = 0.6;
+/** The rest of the budget covers what can't be counted: headers, and bytes in flight at a hang-up. */
+const COUNTED_SHARE = 0.95;
 const UNRANKED = Number.MAX_SAFE_INTEGER;
 
 export interface WatcherOptions {
@@ -40,7 +42,7 @@ export class TitleWatcher {
 
     const { signal } = this.stopped;
     setMaxListeners(0, signal);
-    const allowance = new Allowance(maxKbps);
+    const allowance = new Allowance(maxKbps * COUNTED_SHARE);
     this.probes = new ProbeRota([...this.readable], {
       timing,
       allowance,
@@ -48,7 +50,7 @@ export class TitleWatcher {
       isFollowed: (watched) => this.holds.isFollowed(watched),
       onNoStationReachable,
     });
-    const holdKbps = maxKbps - Math.min(this.probes.neededKbps, maxKbps * MAX_PROBE_SHARE);
+    const holdKbps = allowance.kbps - Math.min(this.probes.neededKbps, allowance.kbps * MAX_PROBE_SHARE);
     this.holds = new HeldConnections({
       timing,
       signal,
@@ -101,13 +103,13 @@ export class TitleWatcher {
   }
 
   /** The station with its title, if that is current. Asks for a connection to be held to it. */
-  follow(id: string): StationOnAir[] {
+  follow(id: string): { station: Station; nowPlaying?: NowPlaying } | undefined {
     const watched = this.byId.get(id);
-    if (!watched) return [];
+    if (!watched) return undefined;
     const now = Date.now();
     if (this.readable.has(watched)) this.holds.noteListener(watched, now);
     const nowPlaying = watched.titleWithin(this.timing.currentMs, now)?.nowPlaying;
-    return [{ ...watched.station, nowPlaying }];
+    return { station: watched.station, nowPlaying };
   }
 
   private withSong(watched: WatchedStation, now: number): StationOnAir {
