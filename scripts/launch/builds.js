@@ -9,6 +9,19 @@ import { buildIfStale, fingerprint } from './staleness.js';
 const COMMON_INPUTS = ['package-lock.json', 'scripts/launch', 'domain/src'];
 const NOT_BUNDLED = /^(\..*|node_modules|test|android|ios|dist|expo-env\.d\.ts|.*\.tsbuildinfo)$/;
 
+/** @type {import('esbuild').BuildOptions} */
+export const NODE_BUNDLE = {
+  bundle: true,
+  platform: 'node',
+  target: 'node22',
+  format: 'esm',
+  // Bundled CommonJS packages still call `require` for Node's own modules, and read `__filename`.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
+  define: { __filename: 'import.meta.filename' },
+};
+
 /** Bundles the command line, the backend and the stand-ins into one file with no dependencies. */
 export async function ensureServerBundle() {
   const inputs = fingerprint(ROOT, [...COMMON_INPUTS, 'api/src', 'cli/src', 'standin/src']);
@@ -19,14 +32,7 @@ export async function ensureServerBundle() {
       entryPoints: [join(ROOT, 'cli/src/main.ts')],
       absWorkingDir: ROOT,
       outfile: SERVER_BUNDLE,
-      bundle: true,
-      platform: 'node',
-      target: 'node22',
-      format: 'esm',
-      // Bundled CommonJS packages still call `require` for Node's own modules.
-      banner: {
-        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-      },
+      ...NODE_BUNDLE,
     }).catch(() => {
       throw new LaunchError('Building the server failed; see above.');
     });
