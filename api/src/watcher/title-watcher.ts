@@ -50,7 +50,8 @@ export class TitleWatcher {
       isFollowed: (watched) => this.holds.isFollowed(watched),
       onNoStationReachable,
     });
-    const holdKbps = allowance.kbps - Math.min(this.probes.neededKbps, allowance.kbps * MAX_PROBE_SHARE);
+    const holdKbps =
+      allowance.kbps - Math.min(this.probes.neededKbps, allowance.kbps * MAX_PROBE_SHARE);
     this.holds = new HeldConnections({
       timing,
       signal,
