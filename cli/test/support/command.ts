@@ -1,5 +1,5 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -65,9 +65,9 @@ export function runNode(args: string[], env: NodeJS.ProcessEnv = {}): RunningCom
 /** Packs the builds as they are, installs them outside the checkout, and gives the command's path. */
 export async function installPackage(): Promise<string> {
   const folder = scratchFolder();
-  const npm = (cwd: string, ...args: string[]): Promise<{ stdout: string }> =>
+  const npm = (cwd: string, ...args: string[]): Promise<unknown> =>
     promisify(execFile)('npm', [...args, '--offline', '--ignore-scripts', '--silent'], { cwd });
-  const { stdout } = await npm(ROOT, 'pack', '--pack-destination', folder);
-  await npm(folder, 'install', '--prefix', folder, '--no-audit', `./${stdout.trim()}`);
+  await npm(ROOT, 'pack', '--pack-destination', folder);
+  await npm(folder, 'install', '--prefix', folder, '--no-audit', ...readdirSync(folder));
   return join(folder, 'node_modules', '.bin', 'greek-radio');
 }
