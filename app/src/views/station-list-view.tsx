@@ -11,7 +11,7 @@ import { StationRow } from './station-row';
 /** Rows that only fly past are not asked about, and a scroll costs a request a second at most. */
 const LOOK_EVERY_MS = 1000;
 /** How far past the screen rows are drawn, so that a fling shows no gap. */
-const DRAW_DISTANCE = 720;
+const DRAW_DISTANCE = 1000;
 
 /** For a list under a field: the first tap reaches a row, and a drag puts the keyboard away. */
 export const TAPS_PASS_KEYBOARD = {

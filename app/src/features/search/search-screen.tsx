@@ -20,7 +20,10 @@ export function SearchScreen(): ReactNode {
   const search = useSearch(typed);
   const [chosen, setChosen] = useState<Segment>();
   // Until the listener chooses, a segment that found nothing gives way to the next.
-  const segment = chosen ?? SEGMENTS.find((one) => search[one].items?.length !== 0) ?? 'stations';
+  const segment =
+    chosen ??
+    SEGMENTS.find((one) => search[one].items?.length !== 0) ??
+    (search.isSweeping ? 'playing' : 'stations');
   const type = (value: string): void => {
     setTyped(value);
     if (value === '') setChosen(undefined);

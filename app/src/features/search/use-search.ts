@@ -47,7 +47,7 @@ export function useSearch(typed: string): Search {
     queryFn: ({ signal }) => onAir.findSong(query, signal),
     enabled: isOpen && online,
     refetchInterval: ({ state }) =>
-      state.data?.isSweeping ? REFRESH_WHILE_SWEEPING_MS : REFRESH_MS,
+      !state.error && state.data?.isSweeping ? REFRESH_WHILE_SWEEPING_MS : REFRESH_MS,
     // Songs end, so an answer is not kept for a later search.
     gcTime: 0,
   });
@@ -69,7 +69,8 @@ export function useSearch(typed: string): Search {
 }
 
 function outcomeOf<Item>(request: UseQueryResult, items?: readonly Item[]): Outcome<Item> {
-  return request.isError ? { retry: () => void request.refetch() } : { items };
+  if (!request.isError) return { items };
+  return request.isFetching ? {} : { retry: () => void request.refetch() };
 }
 
 function useSettledQuery(typed: string): string {
