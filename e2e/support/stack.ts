@@ -19,8 +19,8 @@ export interface StackOptions<Id extends string> {
   catalogue?(stations: Station[], server: StandinServer): Station[] | Promise<Station[]>;
   /** The backend's settings, such as WATCH_MAX_KBPS. */
   env?: NodeJS.ProcessEnv;
-  /** False runs the backend as deployed for phones, with no browser build and no bridge. */
-  servesApp?: boolean;
+  /** The app's build by default. Null runs the backend as deployed for phones, with no bridge. */
+  webRoot?: string | null;
   watchTiming?: BackendOptions['watchTiming'];
 }
 
@@ -99,7 +99,7 @@ export async function startStack<Id extends string>(
     const log: string[] = [];
     const start = async (): Promise<Backend> =>
       (backend ??= await startBackend(settings, {
-        webRoot: options.servesApp === false ? undefined : WEB_BUILD,
+        webRoot: options.webRoot === null ? undefined : (options.webRoot ?? WEB_BUILD),
         log: (line) => log.push(line),
         watchTiming: options.watchTiming,
       }));

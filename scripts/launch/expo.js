@@ -18,16 +18,16 @@ export function publicSettingsKey(env) {
 /**
  * Bundles the app, with no network.
  * @param {string} step
- * @param {{ platforms: string[], output: string, env?: NodeJS.ProcessEnv }} options
+ * @param {{ platforms: string[], output: string, env?: NodeJS.ProcessEnv, project?: string }} options
  */
-export async function exportApp(step, { platforms, output, env }) {
+export async function exportApp(step, { platforms, output, env, project = APP }) {
   // Metro's cache, which it keeps in the temporary folder, holds modules with the settings already
   // written in and doesn't notice when they change. So each set of settings gets its own.
   const cache = join(CACHE, 'metro', publicSettingsKey({ ...process.env, ...env }));
   mkdirSync(cache, { recursive: true });
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
   await runStep(step, [...tool('expo'), 'export', ...platformFlags, '--output-dir', output], {
-    cwd: APP,
+    cwd: project,
     env: {
       ...env,
       EXPO_OFFLINE: '1',
