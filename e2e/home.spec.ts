@@ -4,18 +4,32 @@ import { expect, test } from './support/fixtures';
 import { bundledStations } from './support/stack';
 
 const stations = { a: { title: 'Artist A - Song B' }, b: {}, c: {} };
-const favourites = (page) => page.getByTestId('favourites').getByRole('button', { name: /^Stand-in/ });
+const favourites = (page) =>
+  page.getByTestId('favourites').getByRole('button', { name: /^Stand-in/ });
 
-test('acceptance check 1: Home shows the top stations and the favourites hint', async ({ page, startStack }) => {
+test('acceptance check 1: Home shows the top stations and the favourites hint', async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack({
-    stations: { a: { station: { rank: 2 } }, b: { station: { rank: 1 } }, c: { station: { rank: undefined } } },
+    stations: {
+      a: { station: { rank: 2 } },
+      b: { station: { rank: 1 } },
+      c: { station: { rank: undefined } },
+    },
   });
   await page.goto(url);
   await expect(page.getByText('Tap ♥ on any station')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Stand-in/ })).toHaveText([/Stand-in b/, /Stand-in a/]);
+  await expect(page.getByRole('button', { name: /^Stand-in/ })).toHaveText([
+    /Stand-in b/,
+    /Stand-in a/,
+  ]);
 });
 
-test('acceptance check 2: a tap plays within 5 s and the mini player names the station', async ({ page, startStack }) => {
+test('acceptance check 2: a tap plays within 5 s and the mini player names the station', async ({
+  page,
+  startStack,
+}) => {
   await page.goto((await startStack({ stations })).url);
   await stationButton(page, 'Stand-in a').click();
   await expectSound(page, { source: '/bridge/a/', timeout: 5000 });
@@ -23,7 +37,10 @@ test('acceptance check 2: a tap plays within 5 s and the mini player names the s
   await expect(miniPlayer(page)).toContainText('Artist A – Song B');
 });
 
-test('acceptance check 3: a favourite is still there after a restart', async ({ page, startStack }) => {
+test('acceptance check 3: a favourite is still there after a restart', async ({
+  page,
+  startStack,
+}) => {
   await page.goto((await startStack({ stations })).url);
   await stationButton(page, 'Stand-in b').click();
   await expectSound(page);
@@ -40,7 +57,10 @@ test('acceptance check 3: a favourite is still there after a restart', async ({ 
   await expectSound(page, { source: '/bridge/b/' });
 });
 
-test('Undo puts a favourite back in its place, and next follows the favourites', async ({ page, startStack }) => {
+test('Undo puts a favourite back in its place, and next follows the favourites', async ({
+  page,
+  startStack,
+}) => {
   await page.goto((await startStack({ stations })).url);
   for (const id of ['c', 'a']) await button(page, `Add Stand-in ${id} to favourites`).click();
   await button(page, 'Remove Stand-in c from favourites').first().click();
@@ -53,7 +73,10 @@ test('Undo puts a favourite back in its place, and next follows the favourites',
   await expectSound(page, { source: '/bridge/c/' });
 });
 
-test('with no cache a failure offers a retry, and with one the list stays', async ({ page, startStack }) => {
+test('with no cache a failure offers a retry, and with one the list stays', async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack({ stations });
   await page.route('**/stations', (route) => route.fulfill({ status: 500 }));
   await page.goto(url);
@@ -72,7 +95,11 @@ test('with no cache a failure offers a retry, and with one the list stays', asyn
   await expect(stationButton(page, 'Stand-in c')).toBeVisible({ timeout: 5000 });
 });
 
-test('the whole real catalogue goes through the app', async ({ page, startStack, browserRecord }) => {
+test('the whole real catalogue goes through the app', async ({
+  page,
+  startStack,
+  browserRecord,
+}) => {
   test.slow();
   let real = [];
   const { url } = await startStack({
@@ -98,7 +125,10 @@ test('the whole real catalogue goes through the app', async ({ page, startStack,
   // Every station, ranked or not, can be shown and started.
   await page.getByRole('tab', { name: 'Browse' }).click();
   const seen = new Set();
-  for (const [tab, country] of [['Greece', 'GR'], ['Cyprus', 'CY']]) {
+  for (const [tab, country] of [
+    ['Greece', 'GR'],
+    ['Cyprus', 'CY'],
+  ]) {
     await page.getByRole('tab', { name: tab }).click();
     const listed = real.filter((station) => station.country === country);
     await stationButton(page, listed[0].name).click();

@@ -4,7 +4,10 @@ import { expectSound } from './support/audio';
 import { expect, test } from './support/fixtures';
 
 for (const codec of ['mp3', 'aac']) {
-  test(`${codec} from Icecast plays, follows a Greek title, and survives a restart`, async ({ page, startStack }) => {
+  test(`${codec} from Icecast plays, follows a Greek title, and survives a restart`, async ({
+    page,
+    startStack,
+  }) => {
     const icecast = await startIcecast();
     try {
       await icecast.setTitle('Μητροπάνος - Ρόζα');

@@ -12,9 +12,13 @@ async function tapA({ page, startStack }, a = {}, options = {}) {
   return { stack, ...stack.standins };
 }
 
-test('acceptance check 4: after 3 retries a dead station is unavailable, with Next', async ({ page, startStack }) => {
+test('acceptance check 4: after 3 retries a dead station is unavailable, with Next', async ({
+  page,
+  startStack,
+}) => {
   const { a } = await tapA({ page, startStack }, { fault: 'not-found' });
-  for (const retry of [1, 2, 3]) await expect(miniPlayer(page)).toContainText(`Retrying (${retry} of 3)`);
+  for (const retry of [1, 2, 3])
+    await expect(miniPlayer(page)).toContainText(`Retrying (${retry} of 3)`);
   await expect(miniPlayer(page)).toContainText('Station unavailable');
 
   const times = playerRequests(a).map(({ at }) => at);
@@ -25,7 +29,14 @@ test('acceptance check 4: after 3 retries a dead station is unavailable, with Ne
   await expectSound(page, { source: '/bridge/b/' });
 });
 
-for (const fault of ['redirect', 'pls', 'm3u', 'icy-status', 'windows-1253', 'web-page-for-browsers']) {
+for (const fault of [
+  'redirect',
+  'pls',
+  'm3u',
+  'icy-status',
+  'windows-1253',
+  'web-page-for-browsers',
+]) {
   test(`a station with ${fault} plays and names the song`, async ({ page, startStack }) => {
     await tapA({ page, startStack }, { fault, codec: 'aac', title: "Ρόκκος - Σ' αγαπώ" });
     await expectSound(page);
@@ -51,7 +62,10 @@ test('HLS plays directly', async ({ page, startStack }) => {
   await expect(miniPlayer(page)).toContainText('Live');
 });
 
-test('a chained Ogg stream is still sounding after its song changes', async ({ page, startStack }) => {
+test('a chained Ogg stream is still sounding after its song changes', async ({
+  page,
+  startStack,
+}) => {
   await tapA({ page, startStack }, { fault: 'chained-ogg' });
   await expectSound(page);
   await page.waitForTimeout(20_000);
@@ -59,13 +73,20 @@ test('a chained Ogg stream is still sounding after its song changes', async ({ p
 });
 
 test('a dead main address gives way to the alternate', async ({ page, startStack }) => {
-  await tapA({ page, startStack }, { fault: 'refused' }, {
-    catalogue: ([a, b]) => [{ ...a, alternateStreams: [{ url: b.streamUrl }] }],
-  });
+  await tapA(
+    { page, startStack },
+    { fault: 'refused' },
+    {
+      catalogue: ([a, b]) => [{ ...a, alternateStreams: [{ url: b.streamUrl }] }],
+    },
+  );
   await expectSound(page, { source: '/bridge/a/1/' });
 });
 
-test('an outage says offline, outlasts the retries, and ends in sound', async ({ page, startStack }) => {
+test('an outage says offline, outlasts the retries, and ends in sound', async ({
+  page,
+  startStack,
+}) => {
   const { stack } = await tapA({ page, startStack });
   await expectSound(page);
   await stack.stopBackend();
@@ -76,7 +97,10 @@ test('an outage says offline, outlasts the retries, and ends in sound', async ({
   await expectSound(page, { source: '/bridge/a/' });
 });
 
-test('Pause and Stop close the connection, and Play opens a new one', async ({ page, startStack }) => {
+test('Pause and Stop close the connection, and Play opens a new one', async ({
+  page,
+  startStack,
+}) => {
   const { a } = await tapA({ page, startStack });
   await expectSound(page);
   await button(page, 'Pause').click();
@@ -90,7 +114,10 @@ test('Pause and Stop close the connection, and Play opens a new one', async ({ p
   await expect.poll(() => openToPlayer(a)).toBe(0);
 });
 
-test("a pause by the browser's media keys starts no retry, and their Play rejoins", async ({ page, startStack }) => {
+test("a pause by the browser's media keys starts no retry, and their Play rejoins", async ({
+  page,
+  startStack,
+}) => {
   await page.addInitScript(() => {
     window.mediaKeys = {};
     navigator.mediaSession.setActionHandler = (name, handler) => (window.mediaKeys[name] = handler);
@@ -105,8 +132,14 @@ test("a pause by the browser's media keys starts no retry, and their Play rejoin
   await expectSound(page);
 });
 
-test('Now Playing follows the title, and a title with no separator has no video', async ({ page, startStack }) => {
-  const { a } = await tapA({ page, startStack }, { title: 'Now On Air: Γλυκερία - <b>Τα Δαχτυλίδια</b> [a1R]' });
+test('Now Playing follows the title, and a title with no separator has no video', async ({
+  page,
+  startStack,
+}) => {
+  const { a } = await tapA(
+    { page, startStack },
+    { title: 'Now On Air: Γλυκερία - <b>Τα Δαχτυλίδια</b> [a1R]' },
+  );
   await button(page, 'Open Now Playing').click();
   await expect(page.getByText('<b>Τα Δαχτυλίδια</b>', { exact: true })).toBeVisible();
   await expect(button(page, 'Watch video')).toBeEnabled();

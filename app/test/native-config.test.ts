@@ -14,7 +14,11 @@ const generated = () =>
     ._internal.modResults;
 
 const EXPECTATIONS = {
-  android({ android: { manifest: { manifest } } }) {
+  android({
+    android: {
+      manifest: { manifest },
+    },
+  }) {
     const granted = manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
@@ -38,9 +42,9 @@ const EXPECTATIONS = {
     // Any other key beside it would make iOS ignore this one.
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
     // The local-network text is the development client's, which a release build strips.
-    expect(Object.keys(infoPlist).filter((key) => /^NS(?!LocalNetwork).*UsageDescription$/.test(key))).toEqual([
-      'NSMicrophoneUsageDescription',
-    ]);
+    expect(
+      Object.keys(infoPlist).filter((key) => /^NS(?!LocalNetwork).*UsageDescription$/.test(key)),
+    ).toEqual(['NSMicrophoneUsageDescription']);
   },
 };
 

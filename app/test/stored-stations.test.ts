@@ -8,7 +8,8 @@ import { startServices } from './support/start-services';
 
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 const fixture = (name) => readFileSync(join(__dirname, 'fixtures', name), 'utf8');
-const serve = () => startServers({ stations: { a: {}, b: {}, c: {} }, env: { WATCH_MAX_KBPS: '0' } });
+const serve = () =>
+  startServers({ stations: { a: {}, b: {}, c: {} }, env: { WATCH_MAX_KBPS: '0' } });
 const idsOf = ({ catalogue }) => catalogue.store.getState().stations.map(({ id }) => id);
 const favouritesOf = ({ favourites }) =>
   favourites.store.getState().entries.map(({ position, station }) => `${position} ${station.name}`);
@@ -79,7 +80,11 @@ describe('favourites', () => {
     expect(favouritesOf(app)).toEqual(['0 Stand-in a', '1 Stand-in b']);
 
     await app.favourites.restore(first);
-    expect(favouritesOf(await restart(app))).toEqual(['0 Stand-in c', '1 Stand-in a', '2 Stand-in b']);
+    expect(favouritesOf(await restart(app))).toEqual([
+      '0 Stand-in c',
+      '1 Stand-in a',
+      '2 Stand-in b',
+    ]);
   });
 
   test('a change that cannot be saved is refused and taken back', async () => {

@@ -24,7 +24,7 @@ export const commonText = defineText(
     favouriteNotSaved: "Your favourites couldn't be saved. Free some storage and try again.",
   },
   {
-    appName: 'Ελληνικό Ραδιόφωνο',
+    appName: 'Ελληνικό Ράδιο',
     home: 'Αρχική',
     browse: 'Σταθμοί',
     search: 'Αναζήτηση',

@@ -58,13 +58,16 @@ test('the first title comes from one probe, before any sound', async () => {
 test.each([
   [false, 12],
   [true, 4],
-])('with the backend (screen off: %s) a minute costs %i asks and no probe', async (screenOff, asks) => {
-  const radio = setUp({ backend: known('One'), screenOff });
-  await radio.start();
-  radio.backend = known('Two', '2027-01-01T10:03:00Z');
-  await radio.pass(60);
-  expect([radio.shown(), radio.probes - 1, radio.asks - 1]).toEqual(['Two', 0, asks]);
-});
+])(
+  'with the backend (screen off: %s) a minute costs %i asks and no probe',
+  async (screenOff, asks) => {
+    const radio = setUp({ backend: known('One'), screenOff });
+    await radio.start();
+    radio.backend = known('Two', '2027-01-01T10:03:00Z');
+    await radio.pass(60);
+    expect([radio.shown(), radio.probes - 1, radio.asks - 1]).toEqual(['Two', 0, asks]);
+  },
+);
 
 test.each([
   ['a world station on Wi-Fi', { source: 'world' }, 6],
