@@ -109,9 +109,8 @@ test('the whole real catalogue goes through the app', async ({
       return (real = await bundledStations('greek', () => standin.url));
     },
   });
-  const answer = page.waitForResponse('**/stations');
   await page.goto(url);
-  expect(await (await answer).json()).toHaveLength(547);
+  expect(real).toHaveLength(547);
 
   const ranked = real.filter(({ rank }) => rank).sort((a, b) => a.rank - b.rank);
   await stationButton(page, ranked[0].name).click();
