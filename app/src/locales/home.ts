@@ -7,8 +7,6 @@ export const homeText = defineText(
     favouritesFailed:
       "Your favourites couldn't be opened. Close any other copy of the app and start it again.",
     topStations: 'Top stations',
-    top50: 'Top 50 Greece',
-    top50Summary: "This week's songs, on video",
   },
   {
     favourites: 'Αγαπημένα',
@@ -16,7 +14,5 @@ export const homeText = defineText(
     favouritesFailed:
       'Τα αγαπημένα δεν άνοιξαν. Κλείστε κάθε άλλο παράθυρο της εφαρμογής και ανοίξτε την ξανά.',
     topStations: 'Κορυφαίοι σταθμοί',
-    top50: 'Top 50 Ελλάδας',
-    top50Summary: 'Τα τραγούδια της εβδομάδας, σε βίντεο',
   },
 );

@@ -13,7 +13,7 @@ export const videosText = defineText(
     video: 'Video',
     sample: 'Sample',
 
-    byAirplay: 'What Greek radio plays most',
+    byAirplay: 'Most played on Greek radio this week',
     byViews: 'The most viewed videos',
     updatedNow: 'Updated just now',
     updatedMinutes: (count: number) => `Updated ${english(count, 'minute', 'minutes')} ago`,
@@ -74,7 +74,7 @@ export const videosText = defineText(
     video: 'Βίντεο',
     sample: 'Δείγμα',
 
-    byAirplay: 'Τα πιο παιγμένα στο ελληνικό ραδιόφωνο',
+    byAirplay: 'Οι ραδιοφωνικές επιτυχίες της εβδομάδας',
     byViews: 'Τα βίντεο με τις περισσότερες προβολές',
     updatedNow: 'Μόλις ενημερώθηκε',
     updatedMinutes: (count) => `Ενημερώθηκε πριν από ${greek(count, 'λεπτό', 'λεπτά')}`,
@@ -99,7 +99,7 @@ export const videosText = defineText(
     toTop: 'Επιστροφή στην κορυφή',
 
     place: (rank) => `Θέση ${rank}`,
-    plays: (count) => `${greek(count, 'μετάδοση', 'μεταδόσεις')} σε 7 ημέρες`,
+    plays: (count) => greek(count, 'μετάδοση', 'μεταδόσεις'),
     views: (count) => greek(count, 'προβολή', 'προβολές'),
     new: 'ΝΕΟ',
     newEntry: 'νέα είσοδος',
@@ -118,8 +118,8 @@ export const videosText = defineText(
     fullScreen: 'Πλήρης οθόνη',
     exitFullScreen: 'Έξοδος από την πλήρη οθόνη',
     closePlayer: 'Κλείσιμο βίντεο',
-    failed: 'Αυτό το βίντεο δεν μπόρεσε να παίξει.',
-    skipped: (title) => `Το «${title}» δεν μπόρεσε να παίξει και παραλείφθηκε`,
+    failed: 'Το βίντεο δεν μπορεί να παίξει.',
+    skipped: (title) => `Το «${title}» παραλείφθηκε, γιατί δεν παίζει`,
     onAir: (station) => `Τώρα στον αέρα: ${station}`,
     radioPaused: (station) => `Σε παύση: ${station}`,
     resumeRadio: 'Συνέχεια ακρόασης',

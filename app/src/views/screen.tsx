@@ -22,6 +22,8 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
   /** One colour for the bar and the page. */
   tint?: string;
+  /** Gives the content the whole window, without mounting it again. */
+  isBare?: boolean;
 }
 
 /** The app bar over a screen's content, clear of the system's bars. */
@@ -31,6 +33,7 @@ export function Screen({
   onBack = goBack,
   actions,
   tint,
+  isBare = false,
   children,
 }: Props): ReactNode {
   const { colors } = useAppTheme();
@@ -46,7 +49,7 @@ export function Screen({
     <View
       style={[styles.fill, isHidden && styles.hidden, { backgroundColor: tint ?? colors.surface }]}
     >
-      <View style={[sides, barColour, { paddingTop: insets.top }]}>
+      <View style={[sides, barColour, { paddingTop: insets.top }, isBare && styles.gone]}>
         <View style={[styles.bar, { minHeight: isShort ? 48 : 64 }]}>
           {kind !== 'tab' && (
             <IconButton
@@ -68,11 +71,11 @@ export function Screen({
           {actions}
         </View>
       </View>
-      <View style={[styles.fill, sides]}>
-        <MobileDataStrip />
+      <View style={[styles.fill, !isBare && sides]}>
+        {!isBare && <MobileDataStrip />}
         {children}
       </View>
-      {kind !== 'tab' && (
+      {kind !== 'tab' && !isBare && (
         <View
           style={[
             sides,
@@ -89,6 +92,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  gone: { display: 'none' },
   hidden: { visibility: 'hidden' },
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   title: { flex: 1, marginLeft: 4 },

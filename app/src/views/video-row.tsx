@@ -36,12 +36,17 @@ const openPlayer = ({ videoId }: VideoResult): void =>
 export const videoCredit = ({ artist, channel }: VideoResult): string =>
   artist === channel ? artist : `${artist} · ${channel}`;
 
+export function useIsTextCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < STACK_BELOW;
+}
+
 export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
   const { video, onPress = openPlayer, isCurrent = false, leading, figure, label } = props;
   const { colors } = useAppTheme();
   const { sample } = useText(videosText);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < STACK_BELOW;
+  const { width } = useWindowDimensions();
+  const isStacked = useIsTextCramped();
   const spoken = [video.title, videoCredit(video), video.sample && sample].filter(Boolean);
 
   return (
@@ -75,11 +80,11 @@ export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
           >
             {video.title}
           </Text>
-          <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+          <Text variant="bodySmall" numberOfLines={1} style={[styles.detail, { color: colors.onSurfaceVariant }]}>
             {videoCredit(video)}
           </Text>
           {figure !== undefined && (
-            <Text variant="labelMedium" style={[styles.figure, { color: colors.primary }]}>
+            <Text variant="labelMedium" style={styles.detail}>
               {figure}
             </Text>
           )}
@@ -102,6 +107,6 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 4 },
   playing: { padding: 6, borderRadius: 18, backgroundColor: ON_PICTURE.scrim },
   text: { flex: 1 },
-  title: { fontFamily: FONT.bold, lineHeight: 20, marginBottom: 2 },
-  figure: { letterSpacing: 0.2, marginTop: 2 },
+  title: { fontFamily: FONT.bold, lineHeight: 20 },
+  detail: { letterSpacing: 0, marginTop: 2 },
 });

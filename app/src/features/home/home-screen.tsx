@@ -17,10 +17,10 @@ import { IconButton } from '@/views/icon-button';
 import { MeanderBand } from '@/views/meander-band';
 import { Screen } from '@/views/screen';
 import { SectionHeading } from '@/views/section-heading';
+import { Top50Card } from '@/views/top-50-card';
 import { FavouritesRow } from './favourites-row';
 import { OfflineStrip } from '@/views/offline-strip';
 import { HEART_REACH, StationTile } from './station-tile';
-import { Top50Card } from './top-50-card';
 
 const SMALLEST_TILE = 84;
 const USUAL_TILE = 130;
@@ -73,7 +73,7 @@ export function HomeScreen(): ReactNode {
           <>
             <SectionHeading>{text.favourites}</SectionHeading>
             <FavouritesRow tileSize={Math.round(tileSize * 0.85)} />
-            <Top50Card />
+            <Top50Card onPress={() => router.navigate('/top-50')} />
             <SectionHeading>{text.topStations}</SectionHeading>
           </>
         }

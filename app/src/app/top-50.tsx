@@ -1,0 +1,1 @@
+export { Top50Screen as default } from '@/features/videos/top-50-screen';

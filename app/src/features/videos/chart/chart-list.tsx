@@ -1,0 +1,152 @@
+import { SearchIndex } from '@greek-radio/domain/matching/search-index';
+import type { ChartEntry, VideoResult } from '@greek-radio/domain/models/video';
+import topIcon from '@iconify-icons/ic/round-arrow-upward';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useServices } from '@/core/use-services';
+import { useText } from '@/locales/use-text';
+import { videosText } from '@/locales/videos';
+import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { EmptyState } from '@/views/empty-state';
+import { IconButton } from '@/views/icon-button';
+import { SectionHeading } from '@/views/section-heading';
+import { useIsTextCramped } from '@/views/video-row';
+import type { VideoSession } from '../video-player/video-session';
+import { ChartHeader } from './chart-header';
+import { ChartRow } from './chart-row';
+import { isByViews } from './chart-wording';
+import { Podium, PODIUM_SIZE } from './podium';
+import { useFollowPlayer } from './use-follow-player';
+
+const FAR_DOWN = 900;
+const BUTTON_SIZE = 56;
+
+interface Props {
+  entries: readonly ChartEntry[];
+  session: VideoSession;
+}
+
+/** The entries that match, still in the chart's order. */
+function useFiltered(entries: readonly ChartEntry[], filter: string): readonly ChartEntry[] {
+  const index = useMemo(
+    () => new SearchIndex(entries, ({ title, artist, channel }) => [title, artist, channel]),
+    [entries],
+  );
+  return useMemo(
+    () => (filter ? index.search(filter).sort((a, b) => a.rank - b.rank) : entries),
+    [entries, filter, index],
+  );
+}
+
+export function ChartList({ entries, session }: Props): ReactNode {
+  const { videos } = useServices();
+  const { colors } = useAppTheme();
+  const text = useText(videosText);
+  const list = useRef<FlatList<ChartEntry>>(null);
+  const [filter, setFilter] = useState('');
+  const [isFarDown, setFarDown] = useState(false);
+  const [isPulled, setPulled] = useState(false);
+  const rows = useFiltered(entries, filter.trim());
+  const following = useFollowPlayer(list, rows, session);
+  // Under the player, the podium's large pictures would compete with it and fill the list.
+  const isPlayerOpen = useStore(session.store, ({ video }) => video !== undefined);
+  const isCramped = useIsTextCramped();
+  const hasPodium = !isPlayerOpen && !isCramped && rows === entries && rows.length >= PODIUM_SIZE;
+
+  const play = useCallback(
+    (video: VideoResult) => {
+      session.play(video, rows);
+      Keyboard.dismiss();
+    },
+    [rows, session],
+  );
+  const pull = (): void => {
+    setPulled(true);
+    void videos.refreshChart().then(() => setPulled(false));
+  };
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        ref={list}
+        data={rows}
+        keyExtractor={({ videoId }) => videoId}
+        renderItem={({ item, index }) => {
+          if (!hasPodium || index >= PODIUM_SIZE) {
+            return <ChartRow entry={item} session={session} onPress={play} />;
+          }
+          return index === 0 ? <Podium entries={rows} onPress={play} /> : null;
+        }}
+        initialNumToRender={PODIUM_SIZE + 1}
+        {...following}
+        onScroll={({ nativeEvent }) => setFarDown(nativeEvent.contentOffset.y > FAR_DOWN)}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isPulled}
+            onRefresh={pull}
+            colors={[colors.primary]}
+            tintColor={colors.primary}
+            progressBackgroundColor={colors.surfaceContainer}
+          />
+        }
+        ListHeaderComponent={
+          <ChartHeader
+            entries={entries}
+            rows={rows}
+            filter={filter}
+            onFilter={setFilter}
+            session={session}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            text={text.noMatch(filter.trim())}
+            action={{ label: text.showAll, run: () => setFilter('') }}
+          />
+        }
+        ListFooterComponent={
+          <View>
+            <SectionHeading>{text.howMade}</SectionHeading>
+            <Text variant="bodyMedium" style={[styles.how, { color: colors.onSurfaceVariant }]}>
+              {isByViews(entries[0]) ? text.howByViews : text.howByAirplay}
+            </Text>
+          </View>
+        }
+      />
+      {isFarDown && (
+        <IconButton
+          glyph={topIcon}
+          label={text.toTop}
+          size={BUTTON_SIZE}
+          color={colors.onPrimary}
+          background={colors.primary}
+          onPress={() => list.current?.scrollToOffset({ offset: 0 })}
+          style={styles.toTop}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    paddingBottom: BUTTON_SIZE + 2 * SCREEN_MARGIN,
+  },
+  how: { paddingHorizontal: SCREEN_MARGIN },
+  toTop: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SCREEN_MARGIN,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
+  },
+});

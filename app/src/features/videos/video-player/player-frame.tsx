@@ -1,0 +1,66 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { ON_PICTURE } from '@/theme/on-picture';
+import type { PageLink } from './page-link';
+
+export interface PlayerFrameProps {
+  link: PageLink;
+  url: string;
+  title: string;
+}
+
+// The library would open whatever this list refuses in another app, so we refuse it ourselves.
+const EVERY_ORIGIN = ['*'];
+const EMBEDDED_PAGE = /^(https:|about:)/;
+
+const withoutFragment = (url: string): string => url.replace(/#.*/, '');
+
+/** The player page in the phone's web view. */
+export function PlayerFrame({ link, url, title }: PlayerFrameProps): ReactNode {
+  const view = useRef<WebView<object>>(null);
+  useEffect(
+    () =>
+      link.commands.subscribe((command) =>
+        view.current?.injectJavaScript(
+          `window.postMessage(${JSON.stringify(command)}, '*'); true;`,
+        ),
+      ),
+    [link],
+  );
+  const lose = (): void => link.noteLost();
+
+  return (
+    <WebView<object>
+      ref={view}
+      source={{ uri: url }}
+      aria-label={title}
+      style={styles.view}
+      onMessage={({ nativeEvent }) => link.receive(nativeEvent.data)}
+      onError={lose}
+      // iOS also reports an embedded page's status here.
+      onHttpError={() => link.isReady || lose()}
+      onRenderProcessGone={lose}
+      onContentProcessDidTerminate={lose}
+      originWhitelist={EVERY_ORIGIN}
+      // iOS asks about frames too. Android asks only about the page, and sends no `isTopFrame`.
+      onShouldStartLoadWithRequest={(request) =>
+        request.isTopFrame === false
+          ? EMBEDDED_PAGE.test(request.url)
+          : withoutFragment(request.url) === new URL(withoutFragment(url)).href
+      }
+      // Without a handler, iOS would load a new window's address in place of the page.
+      onOpenWindow={() => {}}
+      allowsInlineMediaPlayback
+      mediaPlaybackRequiresUserAction={false}
+      allowsFullscreenVideo
+      allowsPictureInPictureMediaPlayback={false}
+      mediaCapturePermissionGrantType="deny"
+      allowsLinkPreview={false}
+      scrollEnabled={false}
+      setBuiltInZoomControls={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ view: { backgroundColor: ON_PICTURE.stage } });

@@ -1,0 +1,112 @@
+import type { VideoResult } from '@greek-radio/domain/models/video';
+import enterIcon from '@iconify-icons/ic/round-fullscreen';
+import exitIcon from '@iconify-icons/ic/round-fullscreen-exit';
+import pauseIcon from '@iconify-icons/ic/round-pause';
+import playIcon from '@iconify-icons/ic/round-play-arrow';
+import replayIcon from '@iconify-icons/ic/round-replay';
+import nextIcon from '@iconify-icons/ic/round-skip-next';
+import previousIcon from '@iconify-icons/ic/round-skip-previous';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { useText } from '@/locales/use-text';
+import { videosText } from '@/locales/videos';
+import { FONT } from '@/theme/fonts';
+import { SCREEN_MARGIN } from '@/theme/sizes';
+import { useAppTheme } from '@/theme/theme';
+import { IconButton } from '@/views/icon-button';
+import { videoCredit } from '@/views/video-row';
+import { SeekBar } from './seek-bar';
+import type { FullScreen } from './use-full-screen';
+import { isRunning, neighbour, type VideoSession } from './video-session';
+
+interface Props {
+  session: VideoSession;
+  video: VideoResult;
+  fullScreen: FullScreen;
+}
+
+function MainButton({ session }: Pick<Props, 'session'>): ReactNode {
+  const { colors } = useAppTheme();
+  const text = useText(videosText);
+  const mode = useStore(session.store, (now) =>
+    isRunning(now) ? 'pause' : now.state === 'ended' ? 'replay' : 'play',
+  );
+  return (
+    <IconButton
+      glyph={{ pause: pauseIcon, play: playIcon, replay: replayIcon }[mode]}
+      label={text[mode]}
+      onPress={() => (mode === 'pause' ? session.pause() : session.resume())}
+      iconSize={28}
+      color={colors.onPrimary}
+      background={colors.primary}
+    />
+  );
+}
+
+export function VideoControls({ session, video, fullScreen }: Props): ReactNode {
+  const { colors } = useAppTheme();
+  const text = useText(videosText);
+  const isEmbedded = useStore(session.store, (now) => now.embedded);
+  const hasPrevious = useStore(session.store, (now) => Boolean(neighbour(now, -1)));
+  const hasNext = useStore(session.store, (now) => Boolean(neighbour(now, 1)));
+  const fullScreenButton = fullScreen.isOn ? (
+    <IconButton glyph={exitIcon} label={text.exitFullScreen} onPress={fullScreen.exit} />
+  ) : (
+    <IconButton glyph={enterIcon} label={text.fullScreen} onPress={fullScreen.enter} />
+  );
+
+  return (
+    <View style={styles.panel}>
+      <View style={[styles.row, styles.titleRow]}>
+        <View aria-live="polite" style={styles.titles}>
+          <Text
+            variant="titleMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {video.title}
+          </Text>
+          <Text
+            variant="bodySmall"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={{ color: colors.onSurfaceVariant }}
+          >
+            {videoCredit(video)}
+          </Text>
+        </View>
+        <IconButton
+          glyph={previousIcon}
+          label={text.previous}
+          disabled={!hasPrevious}
+          onPress={() => session.previous()}
+        />
+        <MainButton session={session} />
+        <IconButton
+          glyph={nextIcon}
+          label={text.next}
+          disabled={!hasNext}
+          onPress={() => session.next()}
+        />
+        {isEmbedded && fullScreenButton}
+      </View>
+      {!isEmbedded && (
+        <View style={styles.row}>
+          <SeekBar session={session} />
+          {fullScreenButton}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingLeft: SCREEN_MARGIN, paddingRight: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  titleRow: { paddingTop: 10, minHeight: 58 },
+  titles: { flex: 1 },
+  title: { fontFamily: FONT.bold },
+});
