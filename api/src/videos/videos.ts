@@ -30,9 +30,7 @@ export async function openVideos(
   const { tallies } = store;
   let ranked: { library: Library; stamp: string; entries: ChartEntry[] } | undefined;
 
-  const heard = new Map<string, { station: Station; rawTitle: string; at: number }>();
   watcher.onHeard((station, track, at) => {
-    heard.set(station.id, { station, rawTitle: track.rawTitle, at });
     if (countTitle(library.current, tallies, { station, track, at })) store.saveSoon();
   });
 
@@ -48,10 +46,11 @@ export async function openVideos(
       return ranked.entries;
     },
     stationsPlaying: (video) =>
-      [...heard.values()]
-        .filter(({ rawTitle }) => library.current.findSong(rawTitle) === video)
-        .map(({ station }) => station)
-        .sort((a, b) => (a.rank ?? Number.MAX_VALUE) - (b.rank ?? Number.MAX_VALUE))
+      watcher
+        .onAir()
+        .filter(
+          ({ nowPlaying }) => nowPlaying && library.current.findSong(nowPlaying.rawTitle) === video,
+        )
         .slice(0, MAX_STATIONS_ON_AIR),
     close() {
       library.close();

@@ -103,6 +103,11 @@ export class TitleWatcher {
     return ids.flatMap((id) => this.byId.get(id) ?? []).map((one) => this.withSong(one, now));
   }
 
+  /** Every station, best ranked first, with the songs that are already known. */
+  onAir(): StationOnAir[] {
+    return this.lookUp([...this.byId.keys()]);
+  }
+
   /** The station with its title, if that is current. Asks for a connection to be held to it. */
   follow(id: string): { station: Station; nowPlaying?: NowPlaying } | undefined {
     const watched = this.byId.get(id);

@@ -1,8 +1,8 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { TestContext } from 'node:test';
 import type { LibraryEntry } from '../../src/videos/library/library-entry';
+import { scratchFolder } from '../support/test-backend';
 
 export const entry = (videoId: string, fields: Partial<LibraryEntry> = {}): LibraryEntry => ({
   videoId,
@@ -18,8 +18,7 @@ export async function folderWith(
   t: TestContext,
   files: Record<string, string | object> = {},
 ): Promise<string> {
-  const folder = await mkdtemp(join(tmpdir(), 'greek-radio-videos-'));
-  t.after(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+  const folder = await scratchFolder(t);
   for (const [name, content] of Object.entries(files)) {
     await mkdir(dirname(join(folder, name)), { recursive: true });
     const text = typeof content === 'string' ? content : JSON.stringify(content);

@@ -2,17 +2,16 @@ import assert from 'node:assert/strict';
 import { stat, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { Library, songName } from '../../src/videos/library/library';
 import { readEntries } from '../../src/videos/library/library-entry';
 import { watchLibrary } from '../../src/videos/library/watched-library';
+import { BUNDLED_DATA, eventually } from '../support/test-backend';
 import { entry, folderWith } from './library-folder';
 
 const local = (videoId: string, file: string) => entry(videoId, { url: undefined, file });
 
 test('the bundled samples are 60 marked clips in 5 MB, each found by its name in capitals', async () => {
-  const folder = fileURLToPath(new URL('../../../data/videos', import.meta.url));
+  const folder = join(BUNDLED_DATA, 'videos');
   const videos = await readEntries(folder, assert.fail);
   const files = await Promise.all(videos.flatMap((v) => [stat(v.file!), stat(v.thumbnail!)]));
   assert.equal(videos.filter((video) => video.sample).length, 60);
@@ -67,7 +66,7 @@ test('a change is picked up, and a broken file leaves the last good library', as
   t.after(library.close);
   async function save(text: string, answer: RegExp): Promise<void> {
     await writeFile(join(folder, 'videos.json'), text);
-    while (!log.some((line) => answer.test(line))) await sleep(20);
+    await eventually(() => log.some((line) => answer.test(line)));
   }
 
   await save('[{"videoId": ', /not valid JSON.*last good library stays/);

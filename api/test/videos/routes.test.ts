@@ -1,27 +1,16 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { chartEntrySchema } from '@greek-radio/domain/models/video';
-import { startBackend } from '../../src/backend';
-import { readSettings } from '../../src/settings';
+import { backendFor } from '../support/test-backend';
 import { entry, folderWith } from './library-folder';
 
-const bundledDataDir = fileURLToPath(new URL('../../../data', import.meta.url));
 const MARKUP = '</script><img src=x> & "quotes"';
 
 /** The backend on the bundled samples, or on a library of `files`. */
 async function serve(t: TestContext, files?: Record<string, string | object>) {
-  const folder = await folderWith(t, { ...files, 'stations.json': [] });
-  const env = {
-    PORT: '0',
-    DATA_DIR: folder,
-    STATIONS_FILE: join(folder, 'stations.json'),
-    VIDEO_LIBRARY: files && folder,
-  };
-  const backend = await startBackend(readSettings(env, { bundledDataDir }), { log: assert.fail });
-  t.after(backend.close);
+  const env = { VIDEO_LIBRARY: files && (await folderWith(t, files)) };
+  const backend = await backendFor(t, [], { env, log: assert.fail });
   const get = (path: string, headers = {}) => fetch(backend.url + path, { headers });
   const ids = async (query: Record<string, string>): Promise<string[]> => {
     const answer = await get(`/videos/search?${new URLSearchParams(query)}`);

@@ -31,8 +31,8 @@ export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
 
   return (
     <Pressable
-      role="button"
-      aria-label={text.top50}
+      accessible={false}
+      tabIndex={-1}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.card,
@@ -47,9 +47,12 @@ export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="titleMedium" style={{ color, fontFamily: FONT.bold }}>
-          {text.top50}
-        </Text>
+        {/* The whole card takes the tap, but the button is named by its title alone. */}
+        <Pressable role="button" onPress={() => onPress()}>
+          <Text variant="titleMedium" style={{ color, fontFamily: FONT.bold }}>
+            {text.top50}
+          </Text>
+        </Pressable>
         <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
           {first ? text.numberOne(first.title) : text.top50Summary}
         </Text>

@@ -4,8 +4,6 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useText } from '@/locales/use-text';
-import { videosText } from '@/locales/videos';
 import { FONT } from '@/theme/fonts';
 import { ON_PICTURE } from '@/theme/on-picture';
 import { SCREEN_MARGIN } from '@/theme/sizes';
@@ -26,8 +24,6 @@ interface Props {
   leading?: ReactNode;
   /** A last line of text. */
   figure?: string;
-  /** In place of the spoken title and credit. */
-  label?: string;
 }
 
 const openPlayer = ({ videoId }: VideoResult): void =>
@@ -42,17 +38,14 @@ export function useIsTextCramped(): boolean {
 }
 
 export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
-  const { video, onPress = openPlayer, isCurrent = false, leading, figure, label } = props;
+  const { video, onPress = openPlayer, isCurrent = false, leading, figure } = props;
   const { colors } = useAppTheme();
-  const { sample } = useText(videosText);
   const { width } = useWindowDimensions();
   const isStacked = useIsTextCramped();
-  const spoken = [video.title, videoCredit(video), video.sample && sample].filter(Boolean);
 
   return (
     <Pressable
       role="button"
-      aria-label={label ?? spoken.join(', ')}
       aria-current={isCurrent}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => onPress(video)}
@@ -80,7 +73,11 @@ export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
           >
             {video.title}
           </Text>
-          <Text variant="bodySmall" numberOfLines={1} style={[styles.detail, { color: colors.onSurfaceVariant }]}>
+          <Text
+            variant="bodySmall"
+            numberOfLines={1}
+            style={[styles.detail, { color: colors.onSurfaceVariant }]}
+          >
             {videoCredit(video)}
           </Text>
           {figure !== undefined && (

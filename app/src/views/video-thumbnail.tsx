@@ -32,7 +32,7 @@ export function VideoThumbnail({ video, style, children }: Props): ReactNode {
       ) : (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={videoId}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -12,6 +12,15 @@ jest.doMock(require.resolve('expo-sqlite').replace(/index\.[jt]s$/, 'ExpoSQLite'
 jest.mock('expo-audio', () => jest.requireActual('./fake-expo-audio'));
 jest.mock('react-native-mmkv', () => jest.requireActual('./fake-mmkv'));
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fake-netinfo'));
+jest.mock('react-native-webview', () => jest.requireActual('react-native-webview/src'));
+jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => {
+  const fake = jest.requireActual('./fake-web-view');
+  return { __esModule: true, default: fake.default, Commands: fake.nativeCommands };
+});
+jest.mock(
+  'react-native-webview/src/NativeRNCWebViewModule',
+  () => jest.requireActual('./fake-web-view').nativeModule,
+);
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener() {}, sendMessage() {} }),
 }));

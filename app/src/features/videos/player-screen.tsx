@@ -43,7 +43,9 @@ export function PlayerScreen({ title, actions, session, onTunedIn, children }: P
           isBeside={isBeside}
           onTunedIn={onTunedIn}
         />
-        <View aria-hidden={fullScreen.isOn} style={[styles.fill, fullScreen.isOn && styles.hidden]}>{children}</View>
+        <View aria-hidden={fullScreen.isOn} style={[styles.fill, fullScreen.isOn && styles.hidden]}>
+          {children}
+        </View>
       </View>
     </Screen>
   );

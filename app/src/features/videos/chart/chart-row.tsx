@@ -9,7 +9,7 @@ import { FONT } from '@/theme/fonts';
 import { useAppTheme } from '@/theme/theme';
 import { VideoRow } from '@/views/video-row';
 import type { VideoSession } from '../video-player/video-session';
-import { figureOf, spokenEntry } from './chart-wording';
+import { figureOf, spokenStanding } from './chart-wording';
 import { MovementMark } from './movement-mark';
 import { PODIUM_SIZE } from './podium';
 
@@ -31,9 +31,8 @@ export const ChartRow = memo(function ChartRow({ entry, session, onPress }: Prop
       onPress={onPress}
       isCurrent={isCurrent}
       figure={figureOf(entry, text)}
-      label={spokenEntry(entry, text)}
       leading={
-        <View style={styles.rank}>
+        <View role="img" aria-label={spokenStanding(entry, text)} style={styles.rank}>
           <Text variant="titleLarge" maxFontSizeMultiplier={1.3} style={[styles.number, topLook]}>
             {entry.rank}
           </Text>

@@ -1,6 +1,5 @@
 import type { ChartEntry } from '@greek-radio/domain/models/video';
 import type { VideosText } from '@/locales/videos';
-import { videoCredit } from '@/views/video-row';
 
 export type Movement = { kind: 'new' | 'steady' } | { kind: 'up' | 'down'; places: number };
 
@@ -27,15 +26,9 @@ function spokenMovement(movement: Movement | undefined, text: VideosText): strin
   return movement.kind === 'new' ? text.newEntry : text.steady;
 }
 
-export function spokenEntry(entry: ChartEntry, text: VideosText): string {
-  const parts = [
-    text.place(entry.rank),
-    entry.title,
-    videoCredit(entry),
-    figureOf(entry, text),
-    spokenMovement(movementOf(entry), text),
-    entry.sample && text.sample,
-  ];
+/** The rank and its movement, for a screen reader. */
+export function spokenStanding(entry: ChartEntry, text: VideosText): string {
+  const parts = [text.place(entry.rank), spokenMovement(movementOf(entry), text)];
   return parts.filter(Boolean).join(', ');
 }
 

@@ -11,7 +11,7 @@ import { movementOf } from './chart-wording';
 
 const OUTLINES = { up: 'M4.5 1L9 8H0z', down: 'M4.5 8L0 1h9z', steady: 'M0 3.5h9v2H0z' };
 
-/** Up, down, steady or new since yesterday. The row's label says the same in words. */
+/** Up, down, steady or new since yesterday. The rank's label says the same in words. */
 export function MovementMark({ entry }: { entry: ChartEntry }): ReactNode {
   const { colors } = useAppTheme();
   const text = useText(videosText);
@@ -21,7 +21,7 @@ export function MovementMark({ entry }: { entry: ChartEntry }): ReactNode {
   if (movement.kind === 'new') {
     const look = { color: colors.onTertiaryContainer, backgroundColor: colors.tertiaryContainer };
     return (
-      <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={[styles.new, look]}>
+      <Text aria-hidden variant="labelSmall" maxFontSizeMultiplier={1.3} style={[styles.new, look]}>
         {text.new}
       </Text>
     );
@@ -30,7 +30,7 @@ export function MovementMark({ entry }: { entry: ChartEntry }): ReactNode {
     movement.kind
   ];
   return (
-    <View style={styles.mark}>
+    <View aria-hidden style={styles.mark}>
       <Svg width={9} height={9}>
         <Path d={OUTLINES[movement.kind]} fill={color} />
       </Svg>

@@ -12,7 +12,7 @@ import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/icon';
 import { videoCredit } from '@/views/video-row';
 import { VideoThumbnail } from '@/views/video-thumbnail';
-import { figureOf, spokenEntry } from './chart-wording';
+import { figureOf, spokenStanding } from './chart-wording';
 import { MovementMark } from './movement-mark';
 
 export const PODIUM_SIZE = 3;
@@ -35,12 +35,11 @@ function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={spokenEntry(entry, text)}
       onPress={() => onPress(entry)}
       style={({ pressed }) => [!isLarge && styles.share, pressed && styles.pressed]}
     >
       <VideoThumbnail video={entry} style={styles.picture}>
-        <View style={styles.plate}>
+        <View role="img" aria-label={spokenStanding(entry, text)} style={styles.plate}>
           <Text allowFontScaling={false} style={[styles.rank, isLarge && styles.largeRank]}>
             {entry.rank}
           </Text>
@@ -52,7 +51,11 @@ function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
         )}
       </VideoThumbnail>
       <View style={styles.heading}>
-        <Text variant={isLarge ? 'titleLarge' : 'titleMedium'} numberOfLines={2} style={styles.title}>
+        <Text
+          variant={isLarge ? 'titleLarge' : 'titleMedium'}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {entry.title}
         </Text>
         {entry.previousRank !== entry.rank && <MovementMark entry={entry} />}
@@ -95,10 +98,30 @@ const styles = StyleSheet.create({
   share: { flex: 1 },
   pressed: { opacity: 0.6 },
   picture: { borderRadius: 14, marginBottom: 8 },
-  plate: { position: 'absolute', left: 0, top: 0, borderBottomRightRadius: 14, backgroundColor: ON_PICTURE.rank },
-  rank: { minWidth: 34, textAlign: 'center', fontFamily: FONT.bold, fontSize: 22, lineHeight: 34, color: ON_PICTURE.text },
+  plate: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    borderBottomRightRadius: 14,
+    backgroundColor: ON_PICTURE.rank,
+  },
+  rank: {
+    minWidth: 34,
+    textAlign: 'center',
+    fontFamily: FONT.bold,
+    fontSize: 22,
+    lineHeight: 34,
+    color: ON_PICTURE.text,
+  },
   largeRank: { minWidth: 56, fontSize: 38, lineHeight: 56 },
-  play: { position: 'absolute', right: 12, bottom: 12, padding: 10, borderRadius: 26, backgroundColor: ON_PICTURE.scrim },
+  play: {
+    position: 'absolute',
+    right: 12,
+    bottom: 12,
+    padding: 10,
+    borderRadius: 26,
+    backgroundColor: ON_PICTURE.scrim,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flexShrink: 1, fontFamily: FONT.bold },
   detail: { letterSpacing: 0, marginTop: 2 },

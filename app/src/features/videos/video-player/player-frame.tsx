@@ -28,26 +28,25 @@ export function PlayerFrame({ link, url, title }: PlayerFrameProps): ReactNode {
       ),
     [link],
   );
+  const isOurPage = (address: string): boolean =>
+    withoutFragment(address) === withoutFragment(new URL(url).href);
   const lose = (): void => link.noteLost();
 
   return (
     <WebView<object>
       ref={view}
       source={{ uri: url }}
-      aria-label={title}
+      accessibilityLabel={title}
       style={styles.view}
       onMessage={({ nativeEvent }) => link.receive(nativeEvent.data)}
       onError={lose}
-      // iOS also reports an embedded page's status here.
-      onHttpError={() => link.isReady || lose()}
+      onHttpError={lose}
       onRenderProcessGone={lose}
       onContentProcessDidTerminate={lose}
       originWhitelist={EVERY_ORIGIN}
       // iOS asks about frames too. Android asks only about the page, and sends no `isTopFrame`.
       onShouldStartLoadWithRequest={(request) =>
-        request.isTopFrame === false
-          ? EMBEDDED_PAGE.test(request.url)
-          : withoutFragment(request.url) === new URL(withoutFragment(url)).href
+        isOurPage(request.url) || (request.isTopFrame === false && EMBEDDED_PAGE.test(request.url))
       }
       // Without a handler, iOS would load a new window's address in place of the page.
       onOpenWindow={() => {}}

@@ -49,7 +49,10 @@ export function PlayerPane({ session, fullScreen, isBeside, onTunedIn }: Props):
   const controls = useFadingControls(areControlsOver && isOn);
 
   const paneWidth = isBeside ? width * 0.56 : width;
-  const stageHeight = Math.min(Math.ceil(paneWidth / VIDEO_ASPECT), height * (isBeside ? 1 : TALLEST_STAGE));
+  const stageHeight = Math.min(
+    Math.ceil(paneWidth / VIDEO_ASPECT),
+    height * (isBeside ? 1 : TALLEST_STAGE),
+  );
   const inline = {
     backgroundColor: theme.colors.surfaceContainer,
     width: isBeside ? paneWidth : undefined,

@@ -33,6 +33,8 @@ export function neighbour({ video, queue }: VideoState, step: 1 | -1): VideoResu
 /** The video player's rules. The page only plays what it is told to. */
 export class VideoSession {
   readonly store = createStore<VideoState>(() => ({ ...AT_START, state: 'idle', queue: [] }));
+  /** What the viewer last asked for. The page's reports lag behind it. */
+  private wantsSound = false;
   private skipsFailures = false;
   private skipsInARow = 0;
 
@@ -70,6 +72,7 @@ export class VideoSession {
   }
 
   pause(): void {
+    this.wantsSound = false;
     if (!isRunning(this.now)) return;
     this.now.page?.send({ type: 'pause' });
     this.store.setState({ state: 'paused' });
@@ -79,7 +82,7 @@ export class VideoSession {
   resume(): void {
     const { state, page, video } = this.now;
     if (state !== 'paused' || !page) return this.start(video);
-    this.ports.takeSound();
+    this.takeSound();
     page.send({ type: 'play' });
     this.store.setState({ state: 'loading' });
   }
@@ -107,10 +110,15 @@ export class VideoSession {
     return this.store.getState();
   }
 
+  private takeSound(): void {
+    this.ports.takeSound();
+    this.wantsSound = true;
+  }
+
   private start(video: VideoResult | undefined): void {
     if (!video) return;
     const { page } = this.now;
-    this.ports.takeSound();
+    this.takeSound();
     if (page?.isReady) page.send({ type: 'load', videoId: video.videoId });
     else this.openPage(video.videoId);
     this.store.setState({ ...AT_START, state: 'loading', video });
@@ -130,15 +138,15 @@ export class VideoSession {
   private hear({ videoId, state, embedded, position, duration }: PlayerStatus): void {
     const { video, page } = this.now;
     if (!video || videoId !== video.videoId || state === 'idle') return;
-    const wasRunning = isRunning(this.now);
     // Only the app starts the sound: a headset's Play must not set it going over the radio.
-    if (!wasRunning && (state === 'playing' || state === 'loading')) {
+    if (!this.wantsSound && (state === 'playing' || state === 'loading')) {
       return page?.send({ type: 'pause' });
     }
+    const isNews = state !== this.now.state && this.wantsSound;
     this.store.setState({ state, embedded, position, duration });
     if (state === 'playing') this.skipsInARow = 0;
-    if (state === 'ended' && wasRunning) this.next();
-    if (state === 'failed' && wasRunning) this.skip(video);
+    if (state === 'ended' && isNews) this.next();
+    if (state === 'failed' && isNews) this.skip(video);
   }
 
   private skip(failed: VideoResult): void {

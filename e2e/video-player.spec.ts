@@ -1,0 +1,199 @@
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { BUNDLED_DATA } from '../scripts/launch/paths.js';
+import { expectSilence, expectSound } from './support/audio';
+import { expect, test } from './support/fixtures';
+import {
+  chartRows,
+  expectNoVideo,
+  expectVideo,
+  playerOf,
+  playerPage,
+  videoPosition,
+} from './support/videos';
+
+const SONG = 'DEIGMA AIGAIOU - SAMIOTISSA';
+const EMBED = 'https://127.0.0.1:9/embed';
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function watchSongOnAir(page: Page, url: string): Promise<void> {
+  await page.goto(url);
+  await page.getByRole('button', { name: /^Stand-in a/ }).click();
+  await expectSound(page);
+  await button(page, 'Open Now Playing').click();
+  await button(page, 'Watch video').click();
+}
+
+/** A library in which `good` videos play, `broken` ones don't, and `embed` is another site's page. */
+async function libraryOf(...ids: string[]): Promise<{ VIDEO_LIBRARY: string }> {
+  const folder = test.info().outputPath('library');
+  await mkdir(folder);
+  await copyFile(join(BUNDLED_DATA, 'videos/clips/ballos.mp4'), join(folder, 'good.mp4'));
+  await writeFile(join(folder, 'broken.mp4'), 'not a video');
+  const entries = ids.map((videoId) => ({
+    videoId,
+    artist: 'Artist',
+    title: `<b>${videoId}</b>`,
+    channel: 'Channel',
+    ...(videoId === 'embed' ? { embedUrl: EMBED } : { file: videoId.replace(/\d*$/, '.mp4') }),
+  }));
+  await writeFile(join(folder, 'videos.json'), JSON.stringify(entries));
+  return { VIDEO_LIBRARY: folder };
+}
+
+test('acceptance check 6: Watch video opens the player, and the radio pauses', async ({
+  page,
+  startStack,
+}) => {
+  const { url, standins } = await startStack({ stations: { a: { title: SONG } } });
+  await watchSongOnAir(page, url);
+
+  await expectVideo(page, 'samiotissa');
+  await expectSilence(page);
+  await expect
+    .poll(() => standins.a.requests.filter(({ open, wantsMetadata }) => open && !wantsMetadata))
+    .toEqual([]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Resume radio').click();
+  await expectSound(page);
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
+
+test('a song with no video says so, with one tap back to the radio', async ({
+  page,
+  startStack,
+}) => {
+  const { url } = await startStack({
+    stations: { a: { title: 'Δείγμα Αιγαίου - Άλλο τραγούδι' } },
+  });
+  await watchSongOnAir(page, url);
+  await expect(page.getByText('No video found')).toBeVisible();
+  await expectSilence(page);
+
+  await button(page, 'Back to the radio').click();
+  await expectSound(page);
+  await expect(button(page, 'Watch video')).toBeVisible();
+  await expect(button(page, 'Resume radio')).toBeHidden();
+});
+
+test('"On air now" tunes in and stops the video', async ({ page, startStack }) => {
+  const { url } = await startStack({ stations: { a: { title: SONG } } });
+  await expect
+    .poll(async () => (await (await fetch(`${url}/videos/search?id=samiotissa`)).json())[0].onAir)
+    .toHaveLength(1);
+  await page.goto(`${url}/top-50`);
+  await page.getByRole('button', { name: /Σαμιώτισσα/ }).click();
+  await expectVideo(page, 'samiotissa');
+
+  await button(page, 'On air now on Stand-in a').click();
+  await expectSound(page);
+  await expectNoVideo(page);
+});
+
+test('pause, seek, automatic advance, next, previous and full screen all use one page', async ({
+  page,
+  startStack,
+}) => {
+  const { url } = await startStack();
+  await page.goto(`${url}/top-50`);
+  await button(page, 'Play all').click();
+  await expectVideo(page, 'thalassaki');
+  let pageLoads = 0;
+  page.on('framenavigated', () => (pageLoads += 1));
+
+  await button(page, 'Pause').click();
+  await expectNoVideo(page);
+  const slider = page.getByRole('slider');
+  await slider.click();
+  await expect.poll(() => videoPosition(page)).toBeCloseTo(6, 0);
+  await slider.press('ArrowRight');
+  await expect.poll(() => videoPosition(page)).toBeCloseTo(11, 0);
+  await button(page, 'Play').click();
+  await expectVideo(page, 'misirlou');
+  await expect(chartRows(page).nth(1)).toHaveAttribute('aria-current', 'true');
+
+  await button(page, 'Next video').click();
+  await expectVideo(page, 'samiotissa');
+  await button(page, 'Full screen').click();
+  await expect.poll(() => page.evaluate(() => document.fullscreenElement !== null)).toBe(true);
+  await button(page, 'Previous video').click();
+  await expectVideo(page, 'misirlou');
+  await button(page, 'Exit full screen').click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(() => page.locator('iframe').boundingBox())
+    .toEqual({ x: 0, y: 0, width: 844, height: 390 });
+  expect(pageLoads).toBe(0);
+});
+
+test('a failed video offers retry and next, and play all skips it', async ({
+  page,
+  startStack,
+}) => {
+  const { url } = await startStack({ env: await libraryOf('broken1', 'broken2', 'good') });
+  await page.goto(`${url}/top-50`);
+  await expect(chartRows(page)).toHaveCount(3);
+  await chartRows(page).nth(1).click();
+  await expect(page.getByText("This video couldn't be played.")).toBeVisible();
+  await expect(playerOf(page).getByText('<b>broken2</b>')).toBeVisible();
+  await button(page, 'Next video').first().click();
+  await expectVideo(page, 'good');
+
+  await button(page, 'Play all').click();
+  await expect(page.getByText('Skipped “<b>broken2</b>”')).toBeVisible();
+  await expectVideo(page, 'good');
+});
+
+test('with the backend down the saved chart stays, and Retry plays once it is back', async ({
+  page,
+  startStack,
+}) => {
+  const stack = await startStack();
+  await page.goto(stack.url);
+  await button(page, 'Top 50 Greece').click();
+  await expect(chartRows(page)).toHaveCount(50);
+  await button(page, 'Back').click();
+  await stack.stopBackend();
+
+  await button(page, 'Top 50 Greece').click();
+  await chartRows(page).first().click();
+  await expect(page.getByText("This video couldn't be played.")).toBeVisible();
+  await stack.startBackend();
+  await playerOf(page).getByRole('button', { name: 'Retry' }).click();
+  await expectVideo(page, 'thalassaki');
+});
+
+test.describe('an embedded page', () => {
+  test.use({ expectedConsole: /sandbox/ });
+
+  test('is shown, cannot take the viewer away, and is removed by Pause', async ({
+    page,
+    startStack,
+  }) => {
+    const { url } = await startStack({ env: await libraryOf('embed', 'good') });
+    const body = `<a href="${EMBED}/site" target="_top">Leave</a>`;
+    await page.route(`${EMBED}**`, (route) => route.fulfill({ contentType: 'text/html', body }));
+    await page.goto(`${url}/video?id=embed`);
+
+    const leave = playerPage(page).frameLocator('iframe').getByRole('link', { name: 'Leave' });
+    await leave.click();
+    await expect(page.getByRole('slider')).toBeHidden();
+    await button(page, 'Pause').click();
+    await expect(playerPage(page).locator('iframe')).toHaveCount(0);
+    await button(page, 'Play').click();
+    await expect(leave).toBeVisible();
+    await button(page, 'Next video').click();
+    await expectVideo(page, 'good');
+    expect(page.url()).toBe(`${url}/video?id=embed`);
+  });
+});
+
+test('the player page plays by itself from a videoId', async ({ page, startStack }) => {
+  const { url } = await startStack();
+  await page.goto(`${url}/videos/player?videoId=ballos`);
+  await page.waitForFunction(() => document.querySelector('video')!.currentTime > 0);
+  await expect(page).toHaveTitle('Μπάλος');
+});
