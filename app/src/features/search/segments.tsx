@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { searchText } from '@/locales/search';
 import { useText } from '@/locales/use-text';
@@ -20,7 +20,15 @@ export function Segments({ search, chosen, onChoose }: Props): ReactNode {
   const { colors } = useAppTheme();
   const { segments } = useText(searchText);
   return (
-    <View role="tablist" style={styles.strip}>
+    // Large text widens the segments, and the strip then scrolls.
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.segments}
+    >
       {SEGMENTS.map((segment) => {
         const isChosen = segment === chosen;
         const count = search[segment].items?.length;
@@ -48,14 +56,17 @@ export function Segments({ search, chosen, onChoose }: Props): ReactNode {
           </Pressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  segments: { flexGrow: 1, gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 84,
+    paddingHorizontal: 8,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingVertical: 4,
