@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { ROOT } from './paths.js';
 import { runStep } from './processes.js';
 
-/** @typedef {Record<string, { version?: string, optional?: boolean }>} LockedPackages */
+/** @typedef {Record<string, { version?: string, optional?: boolean, extraneous?: boolean }>} LockedPackages */
 
 /**
  * @param {string} lockfile
@@ -25,7 +25,7 @@ export function areDependenciesCurrent(root) {
   const installed = readPackages(join(root, 'node_modules', '.package-lock.json'));
   const wanted = Object.entries(readPackages(join(root, 'package-lock.json')));
   return wanted
-    .filter(([path]) => path.includes('node_modules/'))
+    .filter(([path, { extraneous }]) => path.includes('node_modules/') && !extraneous)
     .every(([path, { version, optional }]) =>
       path in installed ? installed[path]?.version === version : optional,
     );

@@ -64,6 +64,7 @@ it('installs again only if a needed package is absent or at another version', ()
     '': { version: '1.0.0' },
     'node_modules/a': { version: '2.0.0' },
     'node_modules/only-for-macs': { version: '1.0.0', optional: true },
+    'node_modules/needed-by-nothing': { version: '1.0.0', extraneous: true },
   });
   assert.equal(areDependenciesCurrent(root), false);
   lock('node_modules/.package-lock.json', { 'node_modules/a': { version: '1.0.0' } });
