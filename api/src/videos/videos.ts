@@ -2,6 +2,7 @@ import type { Station } from '@greek-radio/domain/models/station';
 import type { ChartEntry } from '@greek-radio/domain/models/video';
 import type { Settings } from '../settings';
 import type { TitleWatcher } from '../watcher/title-watcher';
+import { adoptTitles } from './chart/adopt-titles';
 import { athensDay } from './chart/athens-days';
 import { countTitle, rankChart } from './chart/chart';
 import { openTallies } from './chart/tally-file';
@@ -25,10 +26,22 @@ export async function openVideos(
   watcher: TitleWatcher,
   log: (line: string) => void,
 ): Promise<Videos> {
-  const library = await watchLibrary(settings.videoLibrary, log);
   const store = await openTallies(settings.dataDir, log);
   const { tallies } = store;
+  let adoption = new AbortController();
+  const library = await watchLibrary(settings.videoLibrary, log, adopt);
   let ranked: { library: Library; stamp: string; entries: ChartEntry[] } | undefined;
+
+  function adopt(): void {
+    adoption.abort();
+    adoption = new AbortController();
+    const { revision } = tallies;
+    const { signal } = adoption;
+    void adoptTitles(library.current, tallies, signal).then(() => {
+      if (!signal.aborted && tallies.revision !== revision) store.saveSoon();
+    });
+  }
+  adopt();
 
   watcher.onHeard((station, track, at) => {
     if (countTitle(library.current, tallies, { station, track, at })) store.saveSoon();
@@ -53,6 +66,7 @@ export async function openVideos(
         )
         .slice(0, MAX_STATIONS_ON_AIR),
     close() {
+      adoption.abort();
       library.close();
       return store.close();
     },

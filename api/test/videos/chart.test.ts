@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Station } from '@greek-radio/domain/models/station';
 import { parseTrack } from '@greek-radio/domain/stream/track';
+import { adoptTitles } from '../../src/videos/chart/adopt-titles';
 import { athensDay } from '../../src/videos/chart/athens-days';
 import { countTitle, rankChart } from '../../src/videos/chart/chart';
 import { missingSongs } from '../../src/videos/chart/missing-songs';
@@ -124,7 +125,7 @@ test('ranking by views ignores plays and shows no movement', () => {
   );
 });
 
-test('a song with no video is listed once, and brings its plays when its video is added', () => {
+test('a song with no video is listed once, and brings its plays when its video is added', async () => {
   const { hear, tallies, library } = radio([DODEKA]);
   ['Μητροπάνος - Ρόζα', 'Μητροπάνος - Ρόζα', 'MITROPANOS - ROZA', 'Γονίδης - Φύγε'].forEach(
     (title) => hear(title),
@@ -134,7 +135,9 @@ test('a song with no video is listed once, and brings its plays when its video i
     { artist: 'Μητροπάνος', title: 'Ρόζα', plays: 3 },
     { artist: 'Γονίδης', title: 'Φύγε', plays: 1 },
   ]);
-  const [first] = rankChart(new Library([DODEKA, ROZA]), tallies, { order: 'airplay', today });
+  const larger = new Library([DODEKA, ROZA]);
+  await adoptTitles(larger, tallies);
+  const [first] = rankChart(larger, tallies, { order: 'airplay', today });
   assert.deepEqual([first?.videoId, first?.plays], ['roza', 3]);
 });
 

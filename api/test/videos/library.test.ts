@@ -53,6 +53,12 @@ test('a bad entry is skipped, and named with its cause', async (t) => {
   bad.forEach(([, cause], index) => assert.match(log[index] ?? '', cause));
 });
 
+test('pasted text loses its line breaks and control codes', async (t) => {
+  const title = '\u001b[32mΤο\u00a0γιασεμί\n\tτης Κύπρου\u0000';
+  const folder = await folderWith(t, { 'videos.json': [entry('a', { title })] });
+  assert.equal((await readEntries(folder, assert.fail))[0]?.title, 'Το γιασεμί της Κύπρου');
+});
+
 test('a library that is missing or too long is refused with its cause', async (t) => {
   await assert.rejects(readEntries(await folderWith(t), assert.fail), /no such file/);
   const folder = await folderWith(t, { 'videos.json': Array(20_001).fill(0) });

@@ -33,8 +33,8 @@ export function countTitle(
 function playsByVideo(library: Library, week: Map<string, number>): Map<LibraryEntry, number> {
   const total = new Map<LibraryEntry, number>();
   for (const [song, plays] of week) {
-    const video = library.findSong(song);
-    if (video) total.set(video, (total.get(video) ?? 0) + plays);
+    const video = library.named(song);
+    if (video) total.set(video, plays);
   }
   return total;
 }

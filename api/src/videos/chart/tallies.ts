@@ -30,7 +30,7 @@ const keyOf = (stationId: string, song: string): string => `${stationId}\n${song
  * arrives with the plays that its song already had.
  */
 export class Tallies {
-  /** Rises with every play. */
+  /** Rises with every change of the plays. */
   revision = 0;
   private readonly days: Map<string, Map<string, number>>;
   private readonly airings: Map<string, Airing>;
@@ -69,6 +69,24 @@ export class Tallies {
       }
     }
     return total;
+  }
+
+  songs(): Set<string> {
+    return new Set([...this.days.values()].flatMap((plays) => [...plays.keys()]));
+  }
+
+  /** Adds one name's plays to another's. */
+  rename(from: string, to: string): void {
+    for (const plays of this.days.values()) {
+      const moved = plays.get(from) ?? 0;
+      if (plays.delete(from)) plays.set(to, (plays.get(to) ?? 0) + moved);
+    }
+    for (const [key, airing] of this.airings) {
+      if (airing.song !== from) continue;
+      this.airings.delete(key);
+      this.airings.set(keyOf(airing.stationId, to), { ...airing, song: to });
+    }
+    this.revision += 1;
   }
 
   toJSON(): SavedTallies {

@@ -1,5 +1,6 @@
 import { existsSync, realpathSync, statSync } from 'node:fs';
 import { isAbsolute, join, relative, resolve, sep } from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 import { webAddressSchema } from '@greek-radio/domain/models/station';
 import { z } from 'zod';
 import { readJsonList } from '../../json-list-file';
@@ -42,7 +43,15 @@ export function locate(folder: string, listedPath: string): string {
 }
 
 function entrySchema(folder: string): z.ZodType<LibraryEntry> {
-  const text = z.string().max(200);
+  const text = z
+    .string()
+    .overwrite((pasted) =>
+      stripVTControlCharacters(pasted)
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
+    .min(1)
+    .max(200);
   const located = (endings: string[], path: string, context: z.RefinementCtx): string => {
     try {
       if (endings.some((ending) => path.toLowerCase().endsWith(ending))) {

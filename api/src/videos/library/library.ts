@@ -3,8 +3,8 @@ import { SongIndex } from '@greek-radio/domain/matching/song-index';
 import { LRUCache } from 'lru-cache';
 import type { LibraryEntry } from './library-entry';
 
-/** More than the different titles that a week's tallies can hold. */
-const REMEMBERED_TITLES = 100_000;
+/** The watcher hears each title many times over. */
+const REMEMBERED_TITLES = 5000;
 
 /** One spelling for a song, whichever way a station wrote it. */
 export const songName = ({ artist, title }: { artist: string; title: string }): string =>
@@ -44,8 +44,13 @@ export class Library {
     return this.words.search(query, limit);
   }
 
+  /** By its exact `songName`. */
+  named(name: string): LibraryEntry | undefined {
+    return this.bySongName.get(name);
+  }
+
   /** The video of the song that a radio title names. */
   findSong(rawTitle: string): LibraryEntry | undefined {
-    return this.bySongName.get(rawTitle) ?? this.ties.memo(rawTitle).video;
+    return this.named(rawTitle) ?? this.ties.memo(rawTitle).video;
   }
 }

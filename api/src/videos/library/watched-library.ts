@@ -20,6 +20,7 @@ async function fingerprint(folder: string): Promise<string> {
 export async function watchLibrary(
   folder: string,
   log: (line: string) => void,
+  onChange?: () => void,
 ): Promise<WatchedLibrary> {
   let seen = await fingerprint(folder);
   let current = new Library(await readEntries(folder, log));
@@ -32,6 +33,7 @@ export async function watchLibrary(
       try {
         current = new Library(await readEntries(folder, log));
         log(`The video library changed. Videos in service: ${current.videos.length}.`);
+        if (!closed) onChange?.();
       } catch (error) {
         log(`${(error as Error).message} The last good library stays in service.`);
       }
