@@ -2,7 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { BUNDLED_DATA } from '../scripts/launch/paths.js';
-import { expectSilence, expectSound } from './support/audio';
+import { expectSilence, expectSound, soundingSources } from './support/audio';
 import { expect, test } from './support/fixtures';
 import {
   chartRows,
@@ -76,6 +76,28 @@ test('a song with no video says so, with one tap back to the radio', async ({
   await expectSound(page);
   await expect(button(page, 'Watch video')).toBeVisible();
   await expect(button(page, 'Resume radio')).toBeHidden();
+});
+
+test("a video ends the radio's retries, and closing it offers the radio", async ({
+  page,
+  startStack,
+}) => {
+  const { url, standins } = await startStack({ stations: { a: { fault: 'not-found' } } });
+  await page.goto(url);
+  await page.getByRole('button', { name: /^Stand-in a/ }).click();
+  await button(page, 'Top 50 Greece').click();
+  await button(page, 'Shuffle').click();
+  standins.a.setFault(null);
+
+  // The longest wait between retries is 8 s.
+  await expect
+    .poll(() => videoPosition(page), { intervals: [200], timeout: 40_000 })
+    .toBeGreaterThan(9);
+  expect(await soundingSources(page)).toEqual([]);
+  await button(page, 'Close video').click();
+  await expectNoVideo(page);
+  await button(page, 'Resume radio').click();
+  await expectSound(page);
 });
 
 test('"On air now" tunes in and stops the video', async ({ page, startStack }) => {

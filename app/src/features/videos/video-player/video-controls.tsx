@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   titleRow: { paddingTop: 10, minHeight: 58 },
   titles: { flex: 1 },
-  title: { fontFamily: FONT.bold },
+  // The tonos of a capital hangs to its left, where one line of text would clip it.
+  title: { fontFamily: FONT.bold, marginLeft: -4, paddingLeft: 4 },
 });
