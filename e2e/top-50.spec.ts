@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { chartRows, expectVideo } from './support/videos';
+import { chartRows, expectVideo, playerOf } from './support/videos';
 
 const HOUR = 3_600_000;
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -106,6 +106,19 @@ test('the filter takes Greeklish, and a long list has a way back to its top', as
   await page.getByRole('button', { name: /^Number 50 / }).scrollIntoViewIfNeeded();
   await button(page, 'Back to top').click();
   await expect(button(page, 'Play all')).toBeInViewport();
+});
+
+test('the list brings the playing row to just under the player', async ({ page, startStack }) => {
+  const stack = await startStack();
+  await page.goto(`${stack.url}/top-50`);
+  const row = page.getByRole('button', { name: /^Number 14 / });
+  await row.click();
+  await expectVideo(page, 'karagouna');
+  const gap = async () => {
+    const [player, shown] = [await playerOf(page).boundingBox(), await row.boundingBox()];
+    return Math.abs(shown!.y - player!.y - player!.height);
+  };
+  await expect.poll(gap).toBeLessThan(10);
 });
 
 test('the chart and the open player have no serious accessibility fault', async ({

@@ -9,7 +9,7 @@ import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
-import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
 import { EmptyState, LoadingState } from '@/views/empty-state';
 import { goBack } from '@/views/go-back';
 import { SectionHeading } from '@/views/section-heading';
@@ -121,9 +121,7 @@ export function SongVideos({ videoId, song, player, onOpenChart }: Props): React
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     paddingBottom: SCREEN_MARGIN,
   },
 });

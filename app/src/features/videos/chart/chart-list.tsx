@@ -1,14 +1,28 @@
 import { SearchIndex } from '@greek-radio/domain/matching/search-index';
 import type { ChartEntry, VideoResult } from '@greek-radio/domain/models/video';
 import topIcon from '@iconify-icons/ic/round-arrow-upward';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {
+  FlatList,
+  Keyboard,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { Text } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
-import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { EmptyState } from '@/views/empty-state';
 import { IconButton } from '@/views/icon-button';
@@ -20,6 +34,7 @@ import { ChartRow } from './chart-row';
 import { isByViews } from './chart-wording';
 import { Podium, PODIUM_SIZE } from './podium';
 import { useFollowPlayer } from './use-follow-player';
+import { useRowLayout } from './use-row-layout';
 
 const FAR_DOWN = 900;
 const BUTTON_SIZE = 56;
@@ -41,6 +56,19 @@ function useFiltered(entries: readonly ChartEntry[], filter: string): readonly C
   );
 }
 
+/** Follows in a transition, so that redrawing the list never holds up a video's start. */
+function useIsPlayerOpen({ store }: VideoSession): boolean {
+  const [isOpen, setOpen] = useState(store.getState().video !== undefined);
+  useEffect(
+    () =>
+      store.subscribe(({ video }, before) => {
+        if (!video !== !before.video) startTransition(() => setOpen(video !== undefined));
+      }),
+    [store],
+  );
+  return isOpen;
+}
+
 export function ChartList({ entries, session }: Props): ReactNode {
   const { videos } = useServices();
   const { colors } = useAppTheme();
@@ -50,9 +78,10 @@ export function ChartList({ entries, session }: Props): ReactNode {
   const [isFarDown, setFarDown] = useState(false);
   const [isPulled, setPulled] = useState(false);
   const rows = useFiltered(entries, filter.trim());
+  const layout = useRowLayout();
   const following = useFollowPlayer(list, rows, session);
   // Under the player, the podium's large pictures would compete with it and fill the list.
-  const isPlayerOpen = useStore(session.store, ({ video }) => video !== undefined);
+  const isPlayerOpen = useIsPlayerOpen(session);
   const isCramped = useIsTextCramped();
   const hasPodium = !isPlayerOpen && !isCramped && rows === entries && rows.length >= PODIUM_SIZE;
 
@@ -62,6 +91,18 @@ export function ChartList({ entries, session }: Props): ReactNode {
       Keyboard.dismiss();
     },
     [rows, session],
+  );
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ChartEntry>) => (
+      <View onLayout={(event) => layout.measureRow(item.videoId, event)}>
+        {hasPodium && index < PODIUM_SIZE ? (
+          index === 0 && <Podium entries={rows} onPress={play} />
+        ) : (
+          <ChartRow entry={item} session={session} onPress={play} />
+        )}
+      </View>
+    ),
+    [hasPodium, layout, play, rows, session],
   );
   const pull = (): void => {
     setPulled(true);
@@ -74,12 +115,9 @@ export function ChartList({ entries, session }: Props): ReactNode {
         ref={list}
         data={rows}
         keyExtractor={({ videoId }) => videoId}
-        renderItem={({ item, index }) => {
-          if (!hasPodium || index >= PODIUM_SIZE) {
-            return <ChartRow entry={item} session={session} onPress={play} />;
-          }
-          return index === 0 ? <Podium entries={rows} onPress={play} /> : null;
-        }}
+        renderItem={renderItem}
+        getItemLayout={layout.getItemLayout}
+        strictMode
         initialNumToRender={PODIUM_SIZE + 1}
         {...following}
         onScroll={({ nativeEvent }) => setFarDown(nativeEvent.contentOffset.y > FAR_DOWN)}
@@ -96,13 +134,15 @@ export function ChartList({ entries, session }: Props): ReactNode {
           />
         }
         ListHeaderComponent={
-          <ChartHeader
-            entries={entries}
-            rows={rows}
-            filter={filter}
-            onFilter={setFilter}
-            session={session}
-          />
+          <View onLayout={layout.measureHeader}>
+            <ChartHeader
+              entries={entries}
+              rows={rows}
+              filter={filter}
+              onFilter={setFilter}
+              session={session}
+            />
+          </View>
         }
         ListEmptyComponent={
           <EmptyState
@@ -137,9 +177,7 @@ export function ChartList({ entries, session }: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     paddingBottom: BUTTON_SIZE + 2 * SCREEN_MARGIN,
   },
   how: { paddingHorizontal: SCREEN_MARGIN },

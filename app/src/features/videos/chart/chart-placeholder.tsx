@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { VIDEO_ASPECT } from '@/theme/on-picture';
-import { READING_WIDTH, SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
+import { READING_COLUMN, SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 
 /** The chart's outline, while the first one loads. */
@@ -45,9 +45,7 @@ export function ChartPlaceholder(): ReactNode {
 const styles = StyleSheet.create({
   page: {
     flex: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     padding: SCREEN_MARGIN,
     gap: 8,
     overflow: 'hidden',

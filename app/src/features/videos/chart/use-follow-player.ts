@@ -4,13 +4,10 @@ import type { FlatList, FlatListProps } from 'react-native';
 import type { VideoSession } from '../video-player/video-session';
 
 /** Lets the list settle under a player that has just opened. */
-const SETTLE_MS = 200;
+const SETTLE_MS = 350;
 const MOSTLY_SEEN = { itemVisiblePercentThreshold: 80 };
 
-type ListProps = Pick<
-  FlatListProps<ChartEntry>,
-  'onViewableItemsChanged' | 'viewabilityConfig' | 'onScrollToIndexFailed'
->;
+type ListProps = Pick<FlatListProps<ChartEntry>, 'onViewableItemsChanged' | 'viewabilityConfig'>;
 
 /** Keeps the playing row in view, unless the viewer has scrolled away from it to browse. */
 export function useFollowPlayer(
@@ -42,7 +39,5 @@ export function useFollowPlayer(
       ({ viewableItems }) => void (seenIds.current = viewableItems.map(({ key }) => key)),
       [],
     ),
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      list.current?.scrollToOffset({ offset: index * averageItemLength }),
   };
 }
