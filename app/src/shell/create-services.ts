@@ -42,7 +42,7 @@ export function createServices(): RunningServices {
   const toasts = new Toasts();
   const unlock = new Unlock(new LocalBilling(preferences, process.env.EXPO_PUBLIC_BILLING_OUTCOME));
 
-  const catalogue = new Catalogue(backend, cache);
+  const catalogue = new Catalogue(backend, cache, memory);
   const favourites = new Favourites(database, catalogue);
   const radio = createRadio({ backend, network, access, settings, soundFocus, traffic, memory });
   const { playback, titles } = radio;

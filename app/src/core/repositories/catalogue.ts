@@ -2,9 +2,11 @@ import { stationSchema, type Station } from '@greek-radio/domain/models/station'
 import { createStore } from 'zustand';
 import type { Backend } from '../services/network/backend';
 import { isFresh, type DeviceCache } from '../storage/device-cache';
+import type { KeyValueStore } from '../storage/key-value';
 import { isStoredStation } from './stored-station';
 
 const CACHE_KEY = 'stations';
+const TOP_KEY = 'topStations';
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 /** What Home shows when the catalogue ranks nothing. */
 const UNRANKED_TOP_COUNT = 30;
@@ -33,7 +35,11 @@ export class Catalogue {
   constructor(
     private readonly backend: Backend,
     private readonly cache: DeviceCache,
+    private readonly memory: KeyValueStore,
   ) {
+    // A copy of Home's stations is read at once, so that the first frame need not wait for SQLite.
+    const top = memory.read(TOP_KEY);
+    if (areStoredStations(top)) this.store.setState({ top });
     this.cacheShown = cache.read(CACHE_KEY, storedStations).then((cached) => {
       if (cached) this.show(cached.value, cached.savedAt);
     });
@@ -59,6 +65,7 @@ export class Catalogue {
       });
       const stations = stationSchema.array().min(1).parse(data);
       this.show(stations, Date.now());
+      this.memory.write(TOP_KEY, this.store.getState().top);
       await this.cache.write(CACHE_KEY, stations);
       return true;
     } catch {
@@ -79,7 +86,11 @@ export class Catalogue {
   }
 }
 
+function areStoredStations(value: unknown): value is Station[] {
+  return Array.isArray(value) && value.every(isStoredStation);
+}
+
 function storedStations(value: unknown): Station[] {
-  if (Array.isArray(value) && value.every(isStoredStation)) return value;
+  if (areStoredStations(value)) return value;
   throw new Error('The cached catalogue is damaged');
 }
