@@ -1,3 +1,5 @@
+// Fast Refresh would otherwise dispose of the services and go on using them.
+// @refresh reset
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';

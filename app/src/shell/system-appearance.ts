@@ -1,12 +1,21 @@
 import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { Appearance } from 'react-native';
 import { FONT_FILES } from '@/theme/fonts';
 import type { ChosenAppearance } from './chosen-appearance';
 
+// The router would hide it at its first render, and leave a blank window until the fonts load.
+void preventAutoHideAsync();
+
 /** The splash screen stays up meanwhile. A font that fails leaves the system's in use. */
 export function useFontsReady(): boolean {
   const [isLoaded, error] = useFonts(FONT_FILES);
-  return isLoaded || error !== null;
+  const isReady = isLoaded || error !== null;
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+  return isReady;
 }
 
 /** So that the keyboard and the system's own sheets match the app. */

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -19,6 +19,8 @@ export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
+    // iOS has no live regions.
+    if (process.env.EXPO_OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(() => toasts.dismiss(), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, toasts]);
