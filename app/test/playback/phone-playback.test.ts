@@ -1,25 +1,8 @@
 import { audioSystem } from '../support/fake-expo-audio';
 import { setNetwork } from '../support/fake-netinfo';
 import { eventually, lockPhone, sleep } from '../support/phone';
-import { startServers } from '../support/servers';
 import { startServices } from '../support/start-services';
-
-// A short burst, so that a stall is heard soon after the station stops sending.
-const QUICK = { burstBytes: 24_000, title: 'Μαρινέλλα - Σταλιά σταλιά' };
-const playerRequests = (standin) => standin.requests.filter((request) => !request.wantsMetadata);
-const openRequests = (standin) => standin.requests.filter(({ open }) => open);
-
-async function listening(options = {}) {
-  const servers = await startServers({
-    stations: { a: { ...QUICK, ...options }, b: QUICK },
-    env: { WATCH_MAX_KBPS: '0' },
-  });
-  const app = await startServices();
-  app.tap('a');
-  const reaches = (phase) => eventually(() => expect(app.phase()).toBe(phase), 20_000);
-  await reaches('playing');
-  return { app, reaches, servers, ...servers.standins };
-}
+import { listening, openRequests, playerRequests } from './listening';
 
 test("the player gets the station's own address, and the lock screen gets the song", async () => {
   const { app, a } = await listening({ charset: 'windows-1253' });

@@ -3,7 +3,7 @@ let type = 'wifi';
 
 const state = () => ({
   type,
-  isConnected: type !== 'none',
+  isConnected: type !== 'none' && type !== 'unknown',
   // What the library reports on iOS once its own ping is off.
   isInternetReachable: false,
   details: type === 'none' ? null : { isConnectionExpensive: type !== 'wifi' },

@@ -11,6 +11,8 @@ const PUMP_MS = 20;
 export class FakePlayer {
   /** Every http address that this player was given. */
   requested = [];
+  /** How often the lock screen has gone to the network for a picture. */
+  artworkDownloads = 0;
   uri = null;
   loop = false;
   lockScreen = null;
@@ -127,7 +129,25 @@ export class FakePlayer {
     this.emit();
   }
 
+  /** iOS drops an item that fails in mid-play from its queue, and the library sends no error. */
+  loseItem() {
+    this.download.abort();
+    Object.assign(this, { state: 'idle', seconds: 0, currentTime: 0, wasPlaying: false });
+    if (IS_ANDROID) return this.emit({ error: 'Source error' });
+    this.wantsToPlay = false;
+    this.emit();
+  }
+
+  // No logo ever loads here. Android tries an address once, and iOS again at every event.
+  downloadArtwork() {
+    const address = this.lockScreen?.metadata.artworkUrl;
+    if (!address?.startsWith('http') || (IS_ANDROID && address === this.triedArtwork)) return;
+    this.triedArtwork = address;
+    this.artworkDownloads += 1;
+  }
+
   emit(extra) {
+    this.downloadArtwork();
     const status = { ...this.currentStatus, ...extra };
     timers.setImmediate(() => this.listeners.forEach((listener) => listener(status)));
   }

@@ -8,6 +8,8 @@ import type { PlayerSource, StationAccess } from './station-access';
 
 // Shoutcast answers a browser's agent with a web page.
 const headers = { 'User-Agent': USER_AGENT };
+// The phone's HTTP cache could answer for a playlist, even in a tunnel.
+const checkHeaders = { ...headers, 'Icy-MetaData': '1', 'Cache-Control': 'no-store' };
 const sourceAt = (uri: string): PlayerSource => ({ uri, headers });
 
 export function createStationAccess(backend: Backend): StationAccess {
@@ -21,7 +23,7 @@ export function createStationAccess(backend: Backend): StationAccess {
 
     async anythingAnswers({ url }, outerSignal) {
       const { signal, abort } = linkAbort(outerSignal);
-      const station = fetchTransport(url, { headers: { ...headers, 'Icy-MetaData': '1' }, signal })
+      const station = fetchTransport(url, { headers: checkHeaders, signal })
         .then(() => true)
         .catch(() => false);
       const ours = backend.answers(signal);

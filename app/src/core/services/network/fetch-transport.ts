@@ -2,7 +2,8 @@ import type { Transport } from '@greek-radio/domain/stream/transport';
 
 /** Streams through the global `fetch`, which on a phone is Expo's and needs no timers. */
 export const fetchTransport: Transport = async (url, { headers, signal }) => {
-  const response = await fetch(url, { headers, signal });
+  // A phone would otherwise keep a station's cookies, and send them back.
+  const response = await fetch(url, { headers, signal, credentials: 'omit' });
   return {
     status: response.status,
     url: response.url || url,

@@ -26,9 +26,9 @@ export function watchNetwork(backend: Backend): Network {
   };
 
   // NetInfo only prompts a fresh look, since it drops the kind whenever `onLine` is false.
-  const stopNetInfo = watchNetInfo(({ online }) => {
+  const stopNetInfo = watchNetInfo(({ isConnected }) => {
     readKind();
-    if (!online) void check();
+    if (isConnected === false) void check();
   });
   const stopListening = backend.silent.subscribe(check);
   addEventListener('offline', check, disposed);

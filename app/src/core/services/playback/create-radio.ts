@@ -15,6 +15,7 @@ import type { Traffic } from '../traffic';
 import { AddressBook, listedBitrate } from './address-book';
 import { ExpoRadioOutput } from './expo-radio-output';
 import { lockScreenDetails } from './lock-screen';
+import { LockScreenArtwork } from './lock-screen-artwork';
 import { Playback } from './playback';
 import { wantsSound, type Phase } from './playback-state';
 
@@ -85,8 +86,13 @@ export function createRadio(parts: RadioParts): Radio {
       titles.store.getState().track,
       text,
     );
-    if (details) output.showOnLockScreen(details);
+    if (!details) return;
+    output.showOnLockScreen({ ...details, artworkUrl: artwork.addressOf(details.artworkUrl) });
   };
+  // A silent radio may have left the lock screen to another player.
+  const artwork = new LockScreenArtwork(() => {
+    if (wantsSound(playback.store.getState().phase)) showOnLockScreen();
+  });
   const yieldFocus = (): void => playback.pause();
   let timer: ReturnType<typeof setInterval> | undefined;
 

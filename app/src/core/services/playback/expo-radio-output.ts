@@ -8,6 +8,7 @@ import silence from '../../../../assets/silence.wav';
 import { applyAudioMode } from '../audio-mode';
 import type { PlayerSource } from '../network/station-access';
 import { platformPlayer } from './platform-player';
+import type { SourceHistory } from './player-traits';
 import type { OutputReading, RadioOutput } from './radio-output';
 import { SilentTicker } from './silent-ticker';
 
@@ -18,7 +19,8 @@ export class ExpoRadioOutput implements RadioOutput {
   private createdPlayer?: AudioPlayer;
   private readonly ticker: SilentTicker;
   private content: 'nothing' | 'stream' | 'waiting' | 'parked' = 'nothing';
-  private reportedFailure = false;
+  private history: SourceHistory = { reportedFailure: false, wasLoaded: false };
+  private isParkedBySystem = false;
   private pausedSince?: number;
   private holdsLockScreen = false;
 
@@ -40,11 +42,14 @@ export class ExpoRadioOutput implements RadioOutput {
 
   // A paused stream would keep downloading, and later resume with stale sound.
   park(cause: 'listener' | 'system'): void {
+    const cancelsResume = cause === 'listener' && this.isParkedBySystem;
+    if (cancelsResume && !platformPlayer.pauseCancelsResume) this.dropPlayer();
     const isTickerInterrupted = cause === 'system' && this.ticker.read() === 'paused';
     // On Android `pause()` cancels resuming after a call, so what the system paused is left alone.
     const isPlayerInterrupted = cause === 'system' && !isTickerInterrupted;
     if (!isTickerInterrupted) this.ticker.stop();
     this.load(silence, 'parked', { keepIntent: isPlayerInterrupted });
+    this.isParkedBySystem = cause === 'system';
   }
 
   release(): void {
@@ -71,7 +76,8 @@ export class ExpoRadioOutput implements RadioOutput {
       return isResumed ? { ...QUIET, condition: 'resumed' } : QUIET;
     }
     const status = this.player.currentStatus;
-    const found = platformPlayer.condition(this.player, status, this.reportedFailure);
+    const found = platformPlayer.condition(this.player, status, this.history);
+    this.history.wasLoaded ||= status.isLoaded;
     const isPaused = found === 'interrupted' || this.ticker.read() === 'paused';
     this.pausedSince = isPaused ? (this.pausedSince ?? Date.now()) : undefined;
     if (Date.now() - (this.pausedSince ?? Infinity) >= platformPlayer.pauseSettlesMs) {
@@ -90,8 +96,13 @@ export class ExpoRadioOutput implements RadioOutput {
 
   dispose(): void {
     this.ticker.dispose();
+    this.dropPlayer();
+  }
+
+  private dropPlayer(): void {
     this.createdPlayer?.release();
     this.createdPlayer = undefined;
+    this.holdsLockScreen = false;
   }
 
   private start(source: AudioSource, content: 'stream' | 'waiting'): void {
@@ -115,7 +126,8 @@ export class ExpoRadioOutput implements RadioOutput {
     player.replace(source);
     player.loop = source === silence;
     this.content = content;
-    this.reportedFailure = false;
+    this.history = { reportedFailure: false, wasLoaded: false };
+    this.isParkedBySystem = false;
     this.pausedSince = undefined;
   }
 
@@ -124,7 +136,7 @@ export class ExpoRadioOutput implements RadioOutput {
     void applyAudioMode();
     this.createdPlayer = createAudioPlayer(null, { keepAudioSessionActive: true });
     this.createdPlayer.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
-      this.reportedFailure ||= Boolean(error) || didJustFinish;
+      this.history.reportedFailure ||= Boolean(error) || didJustFinish;
       this.onTick();
     });
     return this.createdPlayer;

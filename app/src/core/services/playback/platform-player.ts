@@ -7,6 +7,8 @@ const android: PlayerTraits = {
   ticksFromSilence: true,
   replaceKeepsIntent: true,
   pauseSettlesMs: 0,
+  pauseCancelsResume: true,
+  needsArtworkFile: false,
   condition(_player, { playbackState, playing }) {
     if (playbackState === 'idle' || playbackState === 'ended') return 'failed';
     if (playbackState === 'buffering') return 'buffering';
@@ -18,10 +20,14 @@ const ios: PlayerTraits = {
   ticksFromSilence: true,
   replaceKeepsIntent: false,
   pauseSettlesMs: 300,
-  condition(_player, { timeControlStatus, reasonForWaitingToPlay }, reportedFailure) {
+  pauseCancelsResume: false,
+  needsArtworkFile: true,
+  condition(_player, { timeControlStatus, reasonForWaitingToPlay, isLoaded }, history) {
     if (timeControlStatus === 'playing') return 'normal';
+    // The queue can drop an item that fails in mid-play, with no error, which looks like a pause.
+    const hasFailed = history.reportedFailure || (history.wasLoaded && !isLoaded);
     const isPaused = timeControlStatus === 'paused';
-    if (reportedFailure && (isPaused || reasonForWaitingToPlay === 'noItemToPlay')) return 'failed';
+    if (hasFailed && (isPaused || reasonForWaitingToPlay === 'noItemToPlay')) return 'failed';
     return isPaused ? 'interrupted' : 'buffering';
   },
 };
