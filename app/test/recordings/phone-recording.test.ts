@@ -29,7 +29,8 @@ test('a recording goes on while locked, gives titles, and ends with a lock-scree
   let counted = 0;
   app.traffic.subscribe((kind, bytes) => (counted += kind === 'recording' ? bytes : 0));
   const ended = app.recorder.start();
-  lockPhone();
+  // iOS keeps its timers running, and needs one to be sure of a pause.
+  lockPhone({ freezeTimers: process.env.EXPO_OS === 'android' });
   a.setTitle('Artist A - Song B');
   await eventually(() => expect(app.titles.store.getState().track?.title).toBe('Song B'));
   await eventually(() => expect(app.recorder.store.getState().active.seconds).toBeGreaterThan(2));
