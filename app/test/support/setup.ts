@@ -1,4 +1,5 @@
 // Fakes at the native edge only. Each test gets a phone with nothing stored.
+import 'react-native-gesture-handler/jestSetup';
 import { setNetwork } from './fake-netinfo';
 import { eraseKeyValues } from './fake-mmkv';
 import { eraseDatabases } from './fake-sqlite';
@@ -21,6 +22,7 @@ jest.mock(
   'react-native-webview/src/NativeRNCWebViewModule',
   () => jest.requireActual('./fake-web-view').nativeModule,
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener() {}, sendMessage() {} }),
 }));
