@@ -6,7 +6,7 @@ export function stationButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${escaped}(,|$)`) });
 }
 
-export function button(page: Page, name: string): Locator {
+export function button(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
