@@ -4,11 +4,11 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { HttpError } from '../http-error';
 import { isWebAddress, type LibraryEntry } from './library/library-entry';
-import type { WatchedLibrary } from './library/watched-library';
 import { drawPicture } from './picture/draw-picture';
 import { PLAYER_POLICY, playerPage } from './player/player-page';
 import type { PlayerSource } from './player/player-script';
 import { videoPath } from './video-result';
+import type { Videos } from './videos';
 
 const FILE_CACHING = 'public, max-age=3600';
 
@@ -24,10 +24,7 @@ const sendListed = (reply: FastifyReply, path: string): FastifyReply =>
   reply.sendFile(basename(path), dirname(path));
 
 /** The player page, clips and thumbnails. A request names a video, never a path. */
-export async function fileRoutes(
-  app: FastifyInstance,
-  { library }: { library: WatchedLibrary },
-): Promise<void> {
+export async function fileRoutes(app: FastifyInstance, { library, chart }: Videos): Promise<void> {
   await app.register(fastifyStatic, {
     serve: false,
     dotfiles: 'allow',
@@ -45,7 +42,10 @@ export async function fileRoutes(
   }
 
   app.get<{ Querystring: { videoId?: unknown } }>('/videos/player', ({ query }, reply) => {
-    const page = playerPage(query.videoId === undefined ? null : toSource(listed(query.videoId)));
+    const page = playerPage({
+      first: query.videoId === undefined ? undefined : toSource(listed(query.videoId)),
+      likely: chart().map(({ videoId }) => toSource(listed(videoId))),
+    });
     return reply
       .type('text/html; charset=utf-8')
       .headers({ 'content-security-policy': PLAYER_POLICY, 'cache-control': 'no-cache' })

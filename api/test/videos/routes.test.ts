@@ -101,7 +101,7 @@ test('the player page takes only a listed id, runs only its own script, and keep
   const [data, script] = [...page.matchAll(/<script[^>]*>(.*?)<\/script>/gs)].map(
     ([, text]) => text!,
   );
-  assert.equal(JSON.parse(data!).title, MARKUP);
+  assert.equal(JSON.parse(data!).first.title, MARKUP);
   assert.ok(!page.includes('<img'));
   const hash = createHash('sha256').update(script!).digest('base64');
   const policy = answer.headers.get('content-security-policy') ?? '';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { runPlayer, type PlayerSource } from './player-script';
+import { runPlayer, type PlayerStart } from './player-script';
 
 const STYLE = `
 html, body { height: 100%; margin: 0; overflow: hidden; background: #000 }
@@ -8,7 +8,7 @@ video, iframe { position: absolute; width: 100%; height: 100%; border: 0 }`;
 // When the server runs from source, tsx wraps each inner function in a call to `__name`.
 const SCRIPT = `
 const __name = (named) => named;
-(${runPlayer.toString()})(JSON.parse(document.getElementById('first').textContent));`;
+(${runPlayer.toString()})(JSON.parse(document.getElementById('start').textContent));`;
 
 const allowed = (text: string): string =>
   `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
@@ -26,8 +26,8 @@ export const PLAYER_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
-export function playerPage(first: PlayerSource | null): string {
-  const data = JSON.stringify(first).replaceAll('<', '\\u003c');
+export function playerPage(start: PlayerStart): string {
+  const data = JSON.stringify(start).replaceAll('<', '\\u003c');
   return `<!doctype html>
 <html lang="el">
 <meta charset="utf-8">
@@ -36,6 +36,6 @@ export function playerPage(first: PlayerSource | null): string {
 <link rel="icon" href="data:,">
 <style>${STYLE}</style>
 <body>
-<script id="first" type="application/json">${data}</script>
+<script id="start" type="application/json">${data}</script>
 <script>${SCRIPT}</script>`;
 }

@@ -7,15 +7,23 @@ export interface PlayerSource {
   embedded: boolean;
 }
 
+export interface PlayerStart {
+  /** The video that the page's address names. */
+  first?: PlayerSource;
+  /** Likely choices, sent along so that they start without a look-up. */
+  likely: PlayerSource[];
+}
+
 /**
  * The player page's whole script. Its source text is what reaches the page, so it may use nothing
- * from outside its own body. `first` is the video that the page's address names.
+ * from outside its own body.
  */
-export function runPlayer(first: PlayerSource | null): void {
+export function runPlayer({ first, likely }: PlayerStart): void {
   const STALL_LIMIT_MS = 15_000;
   const phone = (window as { ReactNativeWebView?: Pick<Worker, 'postMessage'> }).ReactNativeWebView;
   const key = location.hash.slice(1);
   const video = document.body.appendChild(document.createElement('video'));
+  const known = new Map(likely.map((one) => [one.videoId, one]));
   let videoId = '';
   let source: PlayerSource | null = null;
   let state: PlayerStatus['state'] = 'idle';
@@ -51,6 +59,8 @@ export function runPlayer(first: PlayerSource | null): void {
   }
 
   function fail(): void {
+    // Its address may have changed since the page was loaded.
+    known.delete(videoId);
     clear();
     report('failed');
   }
@@ -97,9 +107,11 @@ export function runPlayer(first: PlayerSource | null): void {
     const mine = turn;
     videoId = id;
     report('loading');
-    const found = await fetch(`sources/${encodeURIComponent(id)}`)
-      .then((answer) => (answer.ok ? (answer.json() as Promise<PlayerSource>) : null))
-      .catch(() => null);
+    const found =
+      known.get(id) ??
+      (await fetch(`sources/${encodeURIComponent(id)}`)
+        .then((answer) => (answer.ok ? (answer.json() as Promise<PlayerSource>) : null))
+        .catch(() => null));
     if (mine !== turn) return;
     if (found) show(found);
     else fail();
