@@ -1,15 +1,7 @@
 import { SearchIndex } from '@greek-radio/domain/matching/search-index';
 import type { ChartEntry, VideoResult } from '@greek-radio/domain/models/video';
 import topIcon from '@iconify-icons/ic/round-arrow-upward';
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   FlatList,
   Keyboard,
@@ -37,6 +29,7 @@ import { useFollowPlayer } from './use-follow-player';
 import { useRowLayout } from './use-row-layout';
 
 const FAR_DOWN = 900;
+const HEAD_START_MS = 150;
 const BUTTON_SIZE = 56;
 
 interface Props {
@@ -56,16 +49,22 @@ function useFiltered(entries: readonly ChartEntry[], filter: string): readonly C
   );
 }
 
-/** Follows in a transition, so that redrawing the list never holds up a video's start. */
+/** Turns true a moment late, so that redrawing the list never holds up a video's start. */
 function useIsPlayerOpen({ store }: VideoSession): boolean {
   const [isOpen, setOpen] = useState(store.getState().video !== undefined);
-  useEffect(
-    () =>
-      store.subscribe(({ video }, before) => {
-        if (!video !== !before.video) startTransition(() => setOpen(video !== undefined));
-      }),
-    [store],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(({ video }, before) => {
+      if (!video === !before.video) return;
+      clearTimeout(timer);
+      if (video) timer = setTimeout(() => setOpen(true), HEAD_START_MS);
+      else setOpen(false);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store]);
   return isOpen;
 }
 
