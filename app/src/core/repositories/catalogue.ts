@@ -77,11 +77,14 @@ export class Catalogue {
   private show(stations: Station[], savedAt: number): void {
     this.savedAt = savedAt;
     const ranked = stations.filter(({ rank }) => rank).sort((a, b) => a.rank! - b.rank!);
+    const top = ranked.length > 0 ? ranked : stations.slice(0, UNRANKED_TOP_COUNT);
+    const shown = this.store.getState().top;
     this.store.setState({
       status: 'ready',
       stations,
       byId: new Map(stations.map((station) => [station.id, station])),
-      top: ranked.length > 0 ? ranked : stations.slice(0, UNRANKED_TOP_COUNT),
+      // An equal list would redraw every tile, just as the listener taps one.
+      top: JSON.stringify(top) === JSON.stringify(shown) ? shown : top,
     });
   }
 }
