@@ -6,7 +6,8 @@ import { scaleText } from './support/screenshot';
 const LONG_NAME = 'Ραδιοφωνικός Σταθμός της Ιεράς Μητροπόλεως Αλεξανδρουπόλεως 94.8';
 const stations = {
   long: {
-    title: 'Ορχήστρα Νυκτών Εγχόρδων του Δήμου Πατρέων - Της Καληνύχτας Τα Φιλιά (Ζωντανή Ηχογράφηση)',
+    title:
+      'Ορχήστρα Νυκτών Εγχόρδων του Δήμου Πατρέων - Της Καληνύχτας Τα Φιλιά (Ζωντανή Ηχογράφηση)',
     station: {
       name: LONG_NAME,
       logoUrl: 'http://127.0.0.1:9/missing.png',
@@ -58,7 +59,11 @@ for (const { width, textScale, ...look } of LOOKS) {
   test.describe(`${width} wide, ${look.locale}, ${look.colorScheme}, text at ${textScale}×`, () => {
     test.use({ ...look, viewport: { width, height: 844 } });
 
-    test('every route is accessible, and its controls fit', async ({ page, startStack, browserRecord }, testInfo) => {
+    test('every route is accessible, and its controls fit', async ({
+      page,
+      startStack,
+      browserRecord,
+    }, testInfo) => {
       test.slow();
       const { url } = await startStack({ stations });
       await page.goto(url);

@@ -134,7 +134,7 @@ test('the whole real catalogue goes through the app', async ({
     const names = await miniPlayer(page).evaluate(async (bar, count) => {
       const shown = [];
       while (shown.length < count) {
-        shown.push(bar.querySelector('[aria-label="Open Now Playing"] [dir]').textContent);
+        shown.push(bar.querySelector('[data-testid="mini-player-station"]').textContent);
         bar.querySelector('[aria-label="Next station"]').click();
         await new Promise((resolve) => setTimeout(resolve, 20));
       }

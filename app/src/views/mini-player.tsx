@@ -63,16 +63,10 @@ function Summary({
   const line = status ?? (track ? trackLine(track) : text.live);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={text.openNowPlaying}
-      accessibilityValue={{ text: `${station.name}, ${line}` }}
-      onPress={openNowPlaying}
-      style={({ pressed }) => [styles.row, styles.summary, pressed && styles.pressed]}
-    >
+    <View style={[styles.row, styles.summary]}>
       {showsArtwork && <StationArtwork station={station} size={44} />}
       <View style={[styles.fill, styles.text]}>
-        <Text variant="titleMedium" numberOfLines={1}>
+        <Text testID="mini-player-station" variant="titleMedium" numberOfLines={1}>
           {station.name}
         </Text>
         <View aria-live={isTrouble ? 'polite' : 'off'}>
@@ -83,7 +77,17 @@ function Summary({
       </View>
       <RecordingMark />
       {isWaiting && <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />}
-    </Pressable>
+      {/* Over the text and not around it, which leaves the song to be read out. */}
+      <Pressable
+        role="button"
+        aria-label={text.openNowPlaying}
+        onPress={openNowPlaying}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          pressed && { backgroundColor: colors.surfaceContainer, opacity: 0.5 },
+        ]}
+      />
+    </View>
   );
 }
 
@@ -123,7 +127,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   sideControls: { width: CONTROLS_WIDTH + 40 },
   summary: { minHeight: TOUCH_TARGET, flexGrow: 1, flexShrink: 1 },
-  pressed: { opacity: 0.6 },
   text: { marginLeft: 16 },
   spinner: { marginHorizontal: 12 },
   nextStation: { flex: 1, paddingHorizontal: 8, marginHorizontal: 8 },

@@ -2,17 +2,16 @@ import type { Track } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
 import soundIcon from '@iconify-icons/ic/round-equalizer';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import type { StationList } from '@/core/services/playback/playback-state';
 import { useServices } from '@/core/use-services';
 import { useLanguage } from '@/locales/use-text';
-import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { FavouriteButton } from './favourite-button';
 import { Icon } from './icon';
-import { StationArtwork } from './station-artwork';
+import { StationButton } from './station-button';
 import { stationSummary } from './station-summary';
 import { trackLine } from './track-line';
 import { useIsTunedIn } from './use-playback';
@@ -25,7 +24,7 @@ interface Props {
 }
 
 export const StationRow = memo(function StationRow({ station, list, track }: Props): ReactNode {
-  const { playback, titles } = useServices();
+  const { titles } = useServices();
   const { colors } = useAppTheme();
   const language = useLanguage();
   const isTunedIn = useIsTunedIn(station.id);
@@ -34,15 +33,8 @@ export const StationRow = memo(function StationRow({ station, list, track }: Pro
 
   return (
     <View style={[styles.row, isTunedIn && { backgroundColor: colors.surfaceContainer }]}>
-      <Pressable
-        role="button"
-        aria-label={`${station.name}, ${detail}`}
-        aria-current={isTunedIn}
-        onPress={() => playback.play(station, list)}
-        style={({ pressed }) => [styles.play, pressed && styles.pressed]}
-      >
-        <StationArtwork station={station} size={56} />
-        <View style={styles.text}>
+      <StationButton station={station} list={list} detail={detail} style={styles.fill}>
+        <View style={styles.fill}>
           <Text
             variant="titleMedium"
             numberOfLines={1}
@@ -55,7 +47,7 @@ export const StationRow = memo(function StationRow({ station, list, track }: Pro
           </Text>
         </View>
         {isTunedIn && <Icon glyph={soundIcon} size={20} color={colors.primary} />}
-      </Pressable>
+      </StationButton>
       <FavouriteButton station={station} />
     </View>
   );
@@ -63,14 +55,5 @@ export const StationRow = memo(function StationRow({ station, list, track }: Pro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
-  play: {
-    flex: 1,
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SCREEN_MARGIN,
-    paddingVertical: 8,
-  },
-  pressed: { opacity: 0.6 },
-  text: { flex: 1, marginLeft: 16 },
+  fill: { flex: 1 },
 });

@@ -48,7 +48,7 @@ export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
       )}
       <View style={styles.text}>
         {/* The whole card takes the tap, but the button is named by its title alone. */}
-        <Pressable role="button" onPress={() => onPress()}>
+        <Pressable role="button" onPress={() => onPress()} style={styles.title}>
           <Text variant="titleMedium" style={{ color, fontFamily: FONT.bold }}>
             {text.top50}
           </Text>
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { flex: 1 },
+  title: { paddingVertical: 12, marginVertical: -12 },
 });

@@ -4,12 +4,11 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { StationList } from '@/core/services/playback/playback-state';
-import { useServices } from '@/core/use-services';
 import { FONT } from '@/theme/fonts';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/icon';
-import { StationArtwork } from '@/views/station-artwork';
+import { StationButton } from '@/views/station-button';
 import { useFavourite } from '@/views/use-favourite';
 import { useIsTunedIn } from '@/views/use-playback';
 
@@ -20,20 +19,12 @@ interface Props {
 }
 
 export const StationTile = memo(function StationTile({ station, list, size }: Props): ReactNode {
-  const { playback } = useServices();
   const { colors } = useAppTheme();
   const isTunedIn = useIsTunedIn(station.id);
 
   return (
     <View style={[styles.tile, { width: size }]}>
-      <Pressable
-        role="button"
-        aria-label={station.name}
-        aria-current={isTunedIn}
-        onPress={() => playback.play(station, list)}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
-        <StationArtwork station={station} size={size} />
+      <StationButton station={station} list={list} tileSize={size}>
         {isTunedIn && (
           <View style={[styles.badge, styles.onAir, { backgroundColor: colors.primary }]}>
             <Icon glyph={soundIcon} size={18} color={colors.onPrimary} />
@@ -46,7 +37,7 @@ export const StationTile = memo(function StationTile({ station, list, size }: Pr
         >
           {station.name}
         </Text>
-      </Pressable>
+      </StationButton>
       <Heart station={station} />
     </View>
   );
