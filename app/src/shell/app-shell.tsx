@@ -1,11 +1,11 @@
 // Fast Refresh would otherwise dispose of the services and go on using them.
 // @refresh reset
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ServicesContext } from '@/core/use-services';
 import { AppearanceProvider } from './appearance-provider';
 import { createServices } from './create-services';
+import { MenuProvider } from './menu-provider';
 import { RootStack } from './root-stack';
 
 export function AppShell(): ReactNode {
@@ -21,9 +21,9 @@ export function AppShell(): ReactNode {
     <ServicesContext value={services}>
       <QueryClientProvider client={queries}>
         <AppearanceProvider>
-          <ActionSheetProvider useNativeDriver={process.env.EXPO_OS !== 'web'}>
+          <MenuProvider>
             <RootStack />
-          </ActionSheetProvider>
+          </MenuProvider>
         </AppearanceProvider>
       </QueryClientProvider>
     </ServicesContext>

@@ -87,7 +87,7 @@ export function RecordPanel({ problem, onStart }: Props): ReactNode {
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: 20, padding: SCREEN_MARGIN },
   above: { paddingTop: '15%' },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { fontVariant: ['tabular-nums'], textAlign: 'center' },
   button: {
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

@@ -1,0 +1,1 @@
+export { ActionSheetProvider as MenuProvider } from '@expo/react-native-action-sheet';
