@@ -65,7 +65,7 @@ export const StationArtwork = memo(function StationArtwork({ station, size }: Pr
             source={station.logoUrl}
             recyclingKey={station.id}
             contentFit="contain"
-            alt=""
+            accessibilityLabel=""
             onLoad={() => setLoadedLogo(station.logoUrl)}
             style={styles.image}
           />
