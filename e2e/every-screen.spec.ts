@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { stationButton } from './support/app';
+import { button, stationButton } from './support/app';
+import { expectSound } from './support/audio';
 import { expect, test } from './support/fixtures';
 import { scaleText } from './support/screenshot';
 
@@ -38,6 +39,13 @@ const LOOKS = [
   { width: 768, locale: 'el-GR', colorScheme: 'light', textScale: 1 },
 ] as const;
 
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+}
+
 /** Controls that are too small for a thumb, or that reach past the side of the screen. */
 function misfitControls(page) {
   return page.locator('[role=button], [role=tab], [role=radio], button').evaluateAll((controls) =>
@@ -73,11 +81,7 @@ for (const { width, textScale, ...look } of LOOKS) {
         await page.goto(url + route);
         await expect(page.getByRole('button').first()).toBeVisible();
         await page.waitForTimeout(1000);
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
-        expect.soft(serious, route).toEqual([]);
+        expect.soft(await seriousViolations(page), route).toEqual([]);
 
         await scaleText(page, textScale);
         expect.soft(await misfitControls(page), route).toEqual([]);
@@ -87,3 +91,33 @@ for (const { width, textScale, ...look } of LOOKS) {
     });
   });
 }
+
+test('screens with sound, a recording and results on them are accessible too', async ({
+  page,
+  startStack,
+}) => {
+  test.slow();
+  const { url } = await startStack({ stations });
+  const check = async (name) => expect.soft(await seriousViolations(page), name).toEqual([]);
+  await page.goto(url);
+  await stationButton(page, LONG_NAME).click();
+  await button(page, 'Open Now Playing').click();
+  await expectSound(page);
+  await button(page, 'Record').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:0[2-9]/);
+  await check('recording');
+  await button(page, 'Stop recording').click();
+  await button(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Recordings' }).click();
+  await page.getByRole('button', { name: /^Play Ραδιοφωνικός/ }).waitFor();
+  await check('recordings');
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('καληνυχτας');
+  await stationButton(page, LONG_NAME).waitFor();
+  await check('songs');
+  await page.goto(`${url}/top-50`);
+  await button(page, 'Play all').click();
+  await button(page, 'Next video').waitFor();
+  await check('video');
+});

@@ -43,7 +43,7 @@ test('Search finds a song on air in Greeklish, and a town in Greek while offline
   await launchApp('/search');
   await search('verths fige');
   await shown('tab', 'Playing now, 1');
-  await shown('button', 'Beta, Νίκος Βέρτης – Φύγε');
+  await shown('button', 'Beta, Φύγε, Νίκος Βέρτης');
 
   setNetwork('none');
   await search('Αθήνα');

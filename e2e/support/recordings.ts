@@ -16,7 +16,7 @@ export async function recordUntil(page: Page, elapsed: string): Promise<void> {
   await page.waitForFunction(
     (time) => {
       const stop = document.querySelector<HTMLElement>('[aria-label="Stop recording"]');
-      if (!stop || stop.innerText < time) return false;
+      if (!stop || stop.parentElement!.innerText < time) return false;
       stop.click();
       return true;
     },

@@ -7,8 +7,6 @@ import { Icon, type Glyph } from './icon';
 
 interface Props {
   label: string;
-  /** For a screen reader, where the label doesn't name the action. */
-  spokenLabel?: string;
   onPress(): void;
   glyph?: Glyph;
   mode?: 'filled' | 'tonal' | 'text';
@@ -33,7 +31,7 @@ export function PillButton(props: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={props.spokenLabel ?? label}
+      aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -41,13 +41,14 @@ export function RecordingRow({ recording, children }: Props): ReactNode {
   const source = [text.kinds[kind], stationName].filter((part) => part && part !== title);
   const date = new Date(createdAt).toLocaleString(text.dateLocale, DATE_PARTS);
   const position = loaded ? `${formatDuration(Math.min(loaded.seconds, durationSec))} / ` : '';
+  const length = position + formatDuration(durationSec);
   const label = (loaded?.isPlaying ? text.pause : text.play)(title);
 
   return (
     <View style={[styles.row, loaded && { backgroundColor: colors.surfaceContainer }]}>
       <Pressable
         role="button"
-        aria-label={`${label}, ${date}, ${formatDuration(durationSec)}`}
+        aria-label={[label, ...source, date, length].join(', ')}
         onPress={() => void toggle(recording)}
         style={({ pressed }) => [styles.play, pressed && styles.pressed]}
       >
@@ -65,7 +66,7 @@ export function RecordingRow({ recording, children }: Props): ReactNode {
               {date}
             </Text>
             <Text variant="bodySmall" style={[styles.length, muted]}>
-              {position + formatDuration(durationSec)}
+              {length}
             </Text>
           </View>
         </View>

@@ -1,5 +1,4 @@
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
-import { Platform } from 'react-native';
 import { MissingFileError } from '@/core/repositories/recordings';
 import { audioSystem } from '../support/fake-expo-audio';
 import { disk } from '../support/fake-file-system';

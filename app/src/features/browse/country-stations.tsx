@@ -75,5 +75,11 @@ export function CountryStations({ country, filters, onFilter }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+  },
 });

@@ -1,6 +1,8 @@
 import recordIcon from '@iconify-icons/ic/round-radio-button-checked';
 import stopIcon from '@iconify-icons/ic/round-stop';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -8,7 +10,6 @@ import { useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
 import { formatDuration } from '@/views/format-duration';
 import { IconButton } from '@/views/icon-button';
-import { PillButton } from '@/views/pill-button';
 
 export function RecordButton(): ReactNode {
   const { recorder, network, toasts } = useServices();
@@ -28,12 +29,22 @@ export function RecordButton(): ReactNode {
     );
   }
   return (
-    <PillButton
-      glyph={stopIcon}
-      label={formatDuration(seconds)}
-      spokenLabel={text.stopRecording}
-      tint={{ button: colors.tertiary, onButton: colors.onTertiary }}
-      onPress={() => recorder.stop()}
-    />
+    <View style={styles.running}>
+      <IconButton
+        glyph={stopIcon}
+        label={text.stopRecording}
+        color={colors.onTertiary}
+        background={colors.tertiary}
+        onPress={() => recorder.stop()}
+      />
+      <Text role="timer" variant="labelLarge" style={styles.time}>
+        {formatDuration(seconds)}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  running: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  time: { fontVariant: ['tabular-nums'] },
+});
