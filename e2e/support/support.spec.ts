@@ -6,7 +6,7 @@ import { scaleText } from './screenshot';
 
 test('hears sound, and silence once the station is gone', async ({ page, startStack }) => {
   const { url, standins } = await startStack({ stations: { one: { codec: 'aac' } } });
-  const source = standins.one.url;
+  const source = `${url}/bridge/one/0/audio`;
   await page.goto(`${url}/stations`);
   expect(await soundingSources(page, source)).toEqual([]);
   await page.evaluate((address) => new Audio(address).play(), source);
