@@ -58,16 +58,28 @@ async function readArray(file: string): Promise<unknown[]> {
 
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
   if (text.trim() === '') throw new Error('it is empty');
-  const content: unknown = JSON.parse(text);
+  const content = parseJson(text);
   if (!Array.isArray(content)) throw new Error('it must hold a JSON array, [ ... ]');
   if (content.length > MAX_ENTRIES) throw new Error(`it has over ${MAX_ENTRIES} entries`);
   return content;
 }
 
-function describe(error: NodeJS.ErrnoException): string {
-  if (error instanceof SyntaxError) {
-    return `it is not valid JSON (${error.message.replace(/\s+/g, ' ')})`;
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const { message } = error as SyntaxError;
+    // For this commonest slip, the parser's own message gives no line.
+    const lastComma = message.startsWith("Unexpected token ']'") ? text.search(/,\s*]/) : -1;
+    const cause =
+      lastComma >= 0
+        ? `remove the comma before "]", on line ${text.slice(0, lastComma).split('\n').length}`
+        : message.replace(/ is not valid JSON$/, '').replace(/\s+/g, ' ');
+    throw new Error(`it is not valid JSON (${cause})`);
   }
+}
+
+function describe(error: NodeJS.ErrnoException): string {
   if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') return 'save it as UTF-8';
   return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import type { z } from 'zod';
 
 export type ParsedEntry<T> = { ok: true; value: T } | { ok: false; problem: string };
@@ -8,10 +9,11 @@ const MAX_ISSUES_NAMED = 3;
 
 /**
  * Checks one entry of an operator's list, forgiving what spreadsheets and people do to JSON:
- * null or blank for "none", stray spaces, and numbers typed as text or text typed as numbers.
+ * null or blank for "none", stray spaces and control codes, and numbers typed as text or text
+ * typed as numbers.
  */
 export function parseEntry<T>(schema: z.ZodType<T>, entry: unknown): ParsedEntry<T> {
-  const tidied = withoutBlanks(entry, MAX_DEPTH);
+  const tidied = tidy(entry, MAX_DEPTH);
   let result = schema.safeParse(tidied, { reportInput: true });
   if (result.error) {
     for (const issue of result.error.issues) retype(tidied, issue);
@@ -22,19 +24,23 @@ export function parseEntry<T>(schema: z.ZodType<T>, entry: unknown): ParsedEntry
   return { ok: false, problem: issues.map(describe).join('; ') };
 }
 
-const isBlank = (value: unknown): boolean =>
-  value === null || (typeof value === 'string' && value.trim() === '');
+const isBlank = (value: unknown): boolean => value === null || value === '';
 
-function withoutBlanks(value: unknown, depth: number): unknown {
-  if (typeof value === 'string') return value.trim().normalize();
+function tidy(value: unknown, depth: number): unknown {
+  if (typeof value === 'string') {
+    return stripVTControlCharacters(value)
+      .replace(/\p{Cc}+/gu, ' ')
+      .trim()
+      .normalize();
+  }
   if (typeof value !== 'object' || value === null || depth === 0) return value;
   if (Array.isArray(value)) {
-    return value.filter((item) => !isBlank(item)).map((item) => withoutBlanks(item, depth - 1));
+    return value.map((item) => tidy(item, depth - 1)).filter((item) => !isBlank(item));
   }
   return Object.fromEntries(
     Object.entries(value)
-      .filter(([, field]) => !isBlank(field))
-      .map(([name, field]) => [name, withoutBlanks(field, depth - 1)]),
+      .map(([name, field]) => [name, tidy(field, depth - 1)])
+      .filter(([, field]) => !isBlank(field)),
   );
 }
 

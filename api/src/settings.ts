@@ -1,4 +1,4 @@
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
@@ -24,6 +24,7 @@ export interface SettingDefaults {
 const wholeNumber = (max: number): z.ZodType<number, string> =>
   z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(max));
 const hostName = z.union([z.ipv4(), z.ipv6(), z.hostname()]);
+const libraryFolder = z.string().refine((path) => basename(path) !== 'videos.json');
 const chartOrder = z
   .string()
   .toLowerCase()
@@ -48,7 +49,10 @@ export function readSettings(env: NodeJS.ProcessEnv, defaults: SettingDefaults):
     host: checked('HOST', hostName, 'an IP address or a host name, with no port') ?? '127.0.0.1',
     stationsFile: path('STATIONS_FILE', bundled('greek-stations.json')),
     worldStationsFile: bundled('world-stations.json'),
-    videoLibrary: path('VIDEO_LIBRARY', bundled('videos')),
+    videoLibrary: resolve(
+      checked('VIDEO_LIBRARY', libraryFolder, 'the folder that holds videos.json') ??
+        bundled('videos'),
+    ),
     dataDir: path('DATA_DIR', defaults.dataDir ?? envPaths('greek-radio', { suffix: '' }).data),
     watchMaxKbps:
       checked(

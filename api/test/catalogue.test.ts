@@ -23,7 +23,7 @@ test('every bundled station is valid', async () => {
 test('reads a list as people and spreadsheets write it', async (t) => {
   const typed = {
     id: 7,
-    name: ' Δρόμος '.normalize('NFD'),
+    name: ' \u001b[32mΔρόμος\u0000\n'.normalize('NFD'),
     streamUrl: `${STATION.streamUrl} `,
     country: 'gr',
     rank: '3',
@@ -54,6 +54,7 @@ test('an unusable file is refused with its name and the cause', async (t) => {
   const unusable: [string | Buffer, string][] = [
     ['', 'it is empty'],
     ['[{"id": "a",}]', 'it is not valid JSON'],
+    ['[\r\n{},\r\n{},\r\n]', 'it is not valid JSON .remove the comma before "]", on line 3'],
     ['{"stations": []}', 'it must hold a JSON array'],
     [Buffer.from('5b22d1fc225d', 'hex'), 'save it as UTF-8'],
     ['[{"title": "a"}]', 'no entry is valid; entry 1: id is missing'],

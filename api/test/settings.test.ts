@@ -28,6 +28,7 @@ test('a bad value is refused by name', () => {
     HOST: ['localhost:80', 'http://localhost'],
     WATCH_MAX_KBPS: ['10.000', '10M', '-5'],
     CHART: ['sales'],
+    VIDEO_LIBRARY: ['clips/videos.json'],
   };
   for (const [name, values] of Object.entries(bad)) {
     for (const value of values) {

@@ -15,7 +15,9 @@ const DEMO_PORT = 8090;
 export async function main(args: string[], installation: Installation): Promise<number> {
   const settings = (port?: number): Settings =>
     readSettings(process.env, { bundledDataDir: installation.dataDir, port });
-  const program = new Command('greek-radio');
+  const program = new Command('greek-radio').showHelpAfterError(
+    'Files and folders are settings, such as STATIONS_FILE=my.json. See greek-radio --help.',
+  );
   const command = (name: keyof typeof COMMANDS): Command =>
     program.command(name, { isDefault: name === 'start' }).description(COMMANDS[name]);
   let exitCode = 0;

@@ -1,4 +1,5 @@
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+import { STOP_SIGNALS } from '../../scripts/launch/processes.js';
+
 const GRACE_MS = 5000;
 
 export interface Server {

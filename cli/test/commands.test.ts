@@ -43,6 +43,12 @@ describe('greek-radio', () => {
     });
   }
 
+  it('tells a check that is handed a file to use the setting', async (t) => {
+    const { code, output } = await greekRadio(t, ['check-videos', 'clips']).ended;
+    assert.equal(code, 1);
+    assert.match(output, /Files and folders are settings/);
+  });
+
   it('says so when the port is taken, and leaves nothing running', async (t) => {
     const { port } = new URL(await greekRadio(t, ['serve']).address());
     for (const name of ['serve', 'demo']) {

@@ -8,7 +8,7 @@ import { ROOT } from './paths.js';
 /** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv }} RunOptions `env` adds to our own. */
 
 const WINDOWS = process.platform === 'win32';
-const STOP_SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']);
+export const STOP_SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']);
 
 /** A failure that is told in one message, with no stack. */
 export class LaunchError extends Error {}

@@ -1,6 +1,6 @@
 import { HttpError } from '../http-error';
 
-export const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = 200;
 export const MAX_IDS = 50;
 const MAX_ID_LENGTH = 100;
 const PARAMETERS = ['playing', 'ids', 'listening'] as const;

@@ -4,6 +4,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { HttpError } from '../http-error';
 import { isWebAddress, type LibraryEntry } from './library/library-entry';
+import { isStillInLibrary } from './library/locate-file';
 import { drawPicture } from './picture/draw-picture';
 import { PLAYER_POLICY, playerPage } from './player/player-page';
 import type { PlayerSource } from './player/player-script';
@@ -19,9 +20,6 @@ function toSource(video: LibraryEntry): PlayerSource {
   const address = embedUrl ?? url ?? videoPath('media', video);
   return { videoId, title, address, embedded: embedUrl !== undefined };
 }
-
-const sendListed = (reply: FastifyReply, path: string): FastifyReply =>
-  reply.sendFile(basename(path), dirname(path));
 
 /** The player page, clips and thumbnails. A request names a video, never a path. */
 export async function fileRoutes(app: FastifyInstance, { library, chart }: Videos): Promise<void> {
@@ -41,6 +39,13 @@ export async function fileRoutes(app: FastifyInstance, { library, chart }: Video
     return video;
   }
 
+  async function sendListed(reply: FastifyReply, path: string): Promise<FastifyReply> {
+    if (!(await isStillInLibrary(library.folder, path))) {
+      throw new HttpError(404, 'The file is no longer in the library folder');
+    }
+    return reply.sendFile(basename(path), dirname(path));
+  }
+
   app.get<{ Querystring: { videoId?: unknown } }>('/videos/player', ({ query }, reply) => {
     const page = playerPage({
       first: query.videoId === undefined ? undefined : toSource(listed(query.videoId)),
@@ -56,13 +61,13 @@ export async function fileRoutes(app: FastifyInstance, { library, chart }: Video
     reply.header('cache-control', 'no-cache').send(toSource(listed(params.videoId))),
   );
 
-  app.get<ById>('/videos/media/:videoId', ({ params }, reply) => {
+  app.get<ById>('/videos/media/:videoId', async ({ params }, reply) => {
     const { file } = listed(params.videoId);
     if (!file) throw new HttpError(404, 'This video has no file in the library');
     return sendListed(reply, file);
   });
 
-  app.get<ById>('/videos/thumbnails/:videoId', ({ params }, reply) => {
+  app.get<ById>('/videos/thumbnails/:videoId', async ({ params }, reply) => {
     const { videoId, thumbnail } = listed(params.videoId);
     if (thumbnail && !isWebAddress(thumbnail)) return sendListed(reply, thumbnail);
     const seed = createHash('sha1').update(videoId).digest().readUInt16BE();

@@ -72,6 +72,13 @@ test('another song by the artist, a slogan and an unranked station add nothing',
   assert.deepEqual(counted, ['Δημήτρης Μητροπάνος - Σβήσε το φεγγάρι']);
 });
 
+test('of two videos of a song, the closer spelling gets the play, and then the more viewed', () => {
+  const latin = entry('latin', { artist: 'Anna Vissi', title: 'Dodeka', views: 9 });
+  const { library } = radio([{ ...DODEKA, videoId: 'copy', views: 2 }, DODEKA, latin]);
+  assert.equal(library.findSong('ΒΙΣΣΗ - ΔΩΔΕΚΑ'), DODEKA);
+  assert.equal(library.findSong('VISSI - DODEKA'), latin);
+});
+
 test('a song counts once per station in any half hour, however it is spelt', () => {
   const { hear } = radio();
   const one = { id: 'one' };

@@ -32,6 +32,8 @@ test('a bad entry is skipped, and named with its cause', async (t) => {
     [{ ...entry('dotted'), views: '1.234' }, /views "1.234": must be a whole number/],
     [entry('long', { title: 'α'.repeat(201) }), /title .*200/],
     [entry('drawn', { thumbnail: 'a.svg' }), /thumbnail "a.svg": must end in/],
+    [entry('cut', { thumbnail: 'https://' }), /thumbnail .*not a valid address/],
+    [local('hollow', 'empty.mp4'), /the file is empty/],
     [local('absent', 'clips/b.mp4'), /no such file/],
     [local('list', 'videos.json'), /must end in/],
     [local('above', '../outside.mp4'), /inside the library folder/],
@@ -39,6 +41,7 @@ test('a bad entry is skipped, and named with its cause', async (t) => {
   ];
   const root = await folderWith(t, {
     'outside.mp4': 'private',
+    'library/empty.mp4': '',
     'library/clips/a.mp4': 'clip',
     'library/videos.json': [local('good', 'clips\\a.mp4'), ...bad.map(([fields]) => fields)],
   });
@@ -51,6 +54,16 @@ test('a bad entry is skipped, and named with its cause', async (t) => {
     ['good'],
   );
   bad.forEach(([, cause], index) => assert.match(log[index] ?? '', cause));
+});
+
+test('a path may mix names typed on Windows with names copied from a Mac', async (t) => {
+  const stored = `Βίντεο/${'Λαϊκά'.normalize('NFD')}/νέα/${'Ρόζα  1.mp4'.normalize('NFD')}`;
+  const root = await folderWith(t, {
+    [stored]: 'clip',
+    'Βίντεο/videos.json': [local('a', 'Λαϊκά/νέα/Ρόζα  1.mp4')],
+  });
+  const [video] = await readEntries(join(root, 'Βίντεο'), assert.fail);
+  assert.ok(video?.file?.endsWith(join(stored)));
 });
 
 test('pasted text loses its line breaks and control codes', async (t) => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
+import { rm, symlink } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { chartEntrySchema } from '@greek-radio/domain/models/video';
 import { backendFor } from '../support/test-backend';
@@ -16,7 +18,7 @@ async function serve(t: TestContext, files?: Record<string, string | object>) {
     const answer = await get(`/videos/search?${new URLSearchParams(query)}`);
     return ((await answer.json()) as { videoId: string }[]).map(({ videoId }) => videoId);
   };
-  return { get, ids };
+  return { get, ids, folder: env.VIDEO_LIBRARY ?? '' };
 }
 
 test('the chart is 50 ranked videos, with an ETag, and tells nothing of the disk', async (t) => {
@@ -78,6 +80,24 @@ test('a clip is served in ranges, and only listed files can be read', async (t) 
   for (const id of ['unlisted.mp4', 'videos.json', '..%2Fvideos.json', 'remote']) {
     assert.equal((await get(`/videos/media/${id}`)).status, 404, id);
   }
+});
+
+test('a clip that is later removed, or swapped for a link that leads out, is not served', async (t) => {
+  const outside = join(await folderWith(t, { 'private.mp4': 'private' }), 'private.mp4');
+  const { get, folder } = await serve(t, {
+    'videos.json': [entry('a', { url: undefined, file: 'a.mp4' })],
+    'a.mp4': 'first',
+    'b.mp4': 'second',
+  });
+  const clip = join(folder, 'a.mp4');
+  const served = async (): Promise<string> => (await get('/videos/media/a')).text();
+  await rm(clip);
+  assert.match(await served(), /404.*no longer in the library/);
+  await symlink(outside, clip);
+  assert.match(await served(), /404.*no longer in the library/);
+  await rm(clip);
+  await symlink('b.mp4', clip);
+  assert.equal(await served(), 'second');
 });
 
 test('a video with no thumbnail gets a drawn one, and an address is passed on', async (t) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, readlink, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
@@ -60,11 +60,53 @@ for (const [kind, content] of Object.entries({
   });
 }
 
-test('a data folder that cannot be written is named, and stops nothing', async (t) => {
-  const dataDir = join(await folderWith(t, { taken: 'a file' }), 'taken');
+test('a title that is stuck across a restart still counts once', async (t) => {
+  const dataDir = await folderWith(t, {
+    'chart-tallies.json': await readFile(join(FIXTURES, 'chart-tallies.json'), 'utf8'),
+  });
+  const store = await openTallies(dataDir, assert.fail);
+  for (let minute = 10; minute < 60; minute++) {
+    store.tallies.hear('one', SAMIOTISSA, NOON + minute * 60_000, true);
+  }
+  await store.close();
+  assert.equal((await readTallies(dataDir)).hear('one', SAMIOTISSA, NOON + 3_600_000, true), false);
+});
+
+test('a second server on the same folder is named, and one that heard nothing writes nothing', async (t) => {
+  const dataDir = await folderWith(t);
+  const log: string[] = [];
+  const open = () => openTallies(dataDir, (line) => log.push(line));
+  const [first, second, idle] = [await open(), await open(), await open()];
+  for (const store of [first, second]) {
+    store.tallies.hear('one', SAMIOTISSA, NOON, true);
+    await store.close();
+  }
+  await idle.close();
+  assert.match(log.join('\n'), /^Something else writes .*its own DATA_DIR\.$/);
+  assert.equal((await readTallies(dataDir)).week('2026-03-10').get(SAMIOTISSA), 1);
+});
+
+test('a file that the system refuses to read is named, and neither moved nor replaced', async (t) => {
+  const dataDir = await folderWith(t);
+  const file = join(dataDir, 'chart-tallies.json');
+  // A link to itself, since no permission stops a test that runs as root.
+  await symlink(file, file);
   const log: string[] = [];
   const store = await openTallies(dataDir, (line) => log.push(line));
-  store.saveSoon();
+  store.tallies.hear('one', SAMIOTISSA, NOON, true);
   await store.close();
+  assert.match(log.join('\n'), /^Cannot read .*ELOOP.*No play is saved until a restart\.$/);
+  assert.equal(await readlink(file), file);
+});
+
+test('a data folder that cannot be written is named at the start, once, and stops nothing', async (t) => {
+  const dataDir = join(await folderWith(t), 'taken');
+  await symlink('unmounted/disk', dataDir);
+  const log: string[] = [];
+  const store = await openTallies(dataDir, (line) => log.push(line));
+  assert.equal(log.length, 1);
+  store.tallies.hear('one', SAMIOTISSA, NOON, true);
+  await store.close();
+  assert.equal(log.length, 1);
   assert.match(log.join('\n'), /^Cannot save the chart's tallies: .*taken/);
 });

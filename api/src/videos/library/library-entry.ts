@@ -1,9 +1,8 @@
-import { existsSync, realpathSync, statSync } from 'node:fs';
-import { isAbsolute, join, relative, resolve, sep } from 'node:path';
-import { stripVTControlCharacters } from 'node:util';
+import { join } from 'node:path';
 import { webAddressSchema } from '@greek-radio/domain/models/station';
 import { z } from 'zod';
 import { readJsonList } from '../../json-list-file';
+import { locateFile } from './locate-file';
 
 export interface LibraryEntry {
   videoId: string;
@@ -28,34 +27,16 @@ export const libraryFile = (folder: string): string => join(folder, 'videos.json
 
 export const isWebAddress = (text: string): boolean => /^https?:\/\//i.test(text);
 
-/** Follows links, so that one cannot lead out of the library. Throws what is wrong. */
-export function locate(folder: string, listedPath: string): string {
-  const written = resolve(folder, listedPath.replaceAll('\\', '/'));
-  // macOS and Windows store the same accented name differently.
-  const path = [written, written.normalize('NFD')].find((form) => existsSync(form));
-  if (!path || !statSync(path).isFile()) throw new Error('no such file in the library folder');
-  const real = realpathSync.native(path);
-  const inside = relative(realpathSync.native(folder), real);
-  if (inside.startsWith(`..${sep}`) || isAbsolute(inside)) {
-    throw new Error('must be inside the library folder');
-  }
-  return real;
-}
-
 function entrySchema(folder: string): z.ZodType<LibraryEntry> {
   const text = z
     .string()
-    .overwrite((pasted) =>
-      stripVTControlCharacters(pasted)
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim(),
-    )
+    .overwrite((pasted) => pasted.replace(/\s+/g, ' '))
     .min(1)
     .max(200);
   const located = (endings: string[], path: string, context: z.RefinementCtx): string => {
     try {
       if (endings.some((ending) => path.toLowerCase().endsWith(ending))) {
-        return locate(folder, path);
+        return locateFile(folder, path);
       }
       throw new Error(`must end in one of ${endings.join(' ')}`);
     } catch (error) {
@@ -75,6 +56,7 @@ function entrySchema(folder: string): z.ZodType<LibraryEntry> {
       views: z.int('must be a whole number in plain digits').nonnegative().optional(),
       sample: z.boolean().optional(),
       thumbnail: path
+        .refine((value) => !isWebAddress(value) || URL.canParse(value), 'is not a valid address')
         .transform((value, context) =>
           isWebAddress(value) ? value : located(PICTURE_ENDINGS, value, context),
         )

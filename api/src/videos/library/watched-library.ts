@@ -1,19 +1,15 @@
-import { stat } from 'node:fs/promises';
+import { fileStamp } from '../file-stamp';
 import { Library } from './library';
 import { libraryFile, readEntries } from './library-entry';
 
+/** Polled, since file events miss a replaced folder and most network drives. */
 const CHECK_EVERY_MS = 1000;
 
 export interface WatchedLibrary {
+  readonly folder: string;
   /** The last good reading. */
   readonly current: Library;
   close(): void;
-}
-
-/** Polled, since file events miss a replaced folder and most network drives. */
-async function fingerprint(folder: string): Promise<string> {
-  const info = await stat(libraryFile(folder)).catch(() => undefined);
-  return `${info?.ino} ${info?.size} ${info?.mtimeMs} ${info?.ctimeMs}`;
 }
 
 /** Reads the library, and again whenever its list changes. Only the first reading can throw. */
@@ -22,12 +18,12 @@ export async function watchLibrary(
   log: (line: string) => void,
   onChange?: () => void,
 ): Promise<WatchedLibrary> {
-  let seen = await fingerprint(folder);
+  let seen = await fileStamp(libraryFile(folder));
   let current = new Library(await readEntries(folder, log));
   let closed = false;
 
   async function check(): Promise<void> {
-    const now = await fingerprint(folder);
+    const now = await fileStamp(libraryFile(folder));
     if (now !== seen && !closed) {
       seen = now;
       try {
@@ -43,6 +39,7 @@ export async function watchLibrary(
   const timer = setTimeout(check, CHECK_EVERY_MS).unref();
 
   return {
+    folder,
     get current() {
       return current;
     },
