@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { stationSchema } from './station';
 
-export const nowPlayingSchema = z.object({
+const nowPlayingSchema = z.object({
   stationId: z.string(),
   artist: z.string().optional(),
   title: z.string().optional(),

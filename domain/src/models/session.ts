@@ -1,10 +1,8 @@
-import { z } from 'zod';
-
-export const sessionSchema = z.object({
-  stationId: z.string(),
-  listId: z.string(),
-  startedAt: z.iso.datetime(),
-  bytes: z.int().nonnegative(),
-  state: z.enum(['idle', 'buffering', 'playing', 'paused', 'error']),
-});
-export type Session = z.infer<typeof sessionSchema>;
+export interface Session {
+  stationId: string;
+  listId: string;
+  /** An ISO date and time. */
+  startedAt: string;
+  bytes: number;
+  state: 'idle' | 'buffering' | 'playing' | 'paused' | 'error';
+}

@@ -6,7 +6,7 @@ export const webAddressSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .max(2048);
 
-export const streamAddressSchema = z.object({
+const streamAddressSchema = z.object({
   url: webAddressSchema,
   bitrateKbps: z.int().positive().optional(),
   codec: text(20).optional(),

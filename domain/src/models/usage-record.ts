@@ -1,9 +1,8 @@
-import { z } from 'zod';
+export type NetworkKind = 'wifi' | 'cellular';
 
-export const usageRecordSchema = z.object({
-  date: z.iso.date(),
-  network: z.enum(['wifi', 'cellular']),
-  bytes: z.int().nonnegative(),
-});
-export type UsageRecord = z.infer<typeof usageRecordSchema>;
-export type NetworkKind = UsageRecord['network'];
+export interface UsageRecord {
+  /** YYYY-MM-DD */
+  date: string;
+  network: NetworkKind;
+  bytes: number;
+}
