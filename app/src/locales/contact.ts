@@ -18,7 +18,7 @@ export const contactText = defineText(
   {
     share: 'Κοινοποίηση',
     listeningTo: (station, title) =>
-      title ? `Ακούω «${title}» στον σταθμό ${station}` : `Ακούω ${station}`,
+      title ? `Ακούω το «${title}» στον σταθμό ${station}` : `Ακούω τον σταθμό ${station}`,
     copied: 'Αντιγράφηκε. Επικολλήστε το όπου θέλετε.',
     shareFailed: 'Η κοινοποίηση δεν έγινε. Δοκιμάστε ξανά.',
     contact: 'Επικοινωνία',
@@ -26,7 +26,7 @@ export const contactText = defineText(
     mailStation: 'E-mail στον σταθμό',
     callProducer: 'Κλήση στον παραγωγό',
     subject: (station) => `Μήνυμα ακροατή προς τον σταθμό ${station}`,
-    mailFailed: (address) => `Δεν άνοιξε εφαρμογή e-mail. Η διεύθυνση είναι ${address}`,
+    mailFailed: (address) => `Η εφαρμογή e-mail δεν άνοιξε. Η διεύθυνση είναι ${address}`,
     callFailed: (phone) => `Η κλήση δεν ξεκίνησε. Ο αριθμός είναι ${phone}`,
   },
 );

@@ -50,7 +50,7 @@ export const stationRequestText = defineText(
     },
     requestTypes: { add: 'Προσθήκη σταθμού', remove: 'Αφαίρεση σταθμού' },
     submit: 'Σύνταξη e-mail',
-    noMailApp: 'Δεν άνοιξε εφαρμογή e-mail. Μπορείτε να στείλετε το αίτημα με άλλον τρόπο.',
+    noMailApp: 'Η εφαρμογή e-mail δεν άνοιξε. Μπορείτε να στείλετε το αίτημα με άλλον τρόπο.',
     shareInstead: 'Κοινοποίηση αιτήματος',
     to: 'Προς',
     discardQuestion: 'Να απορριφθεί το αίτημα;',

@@ -12,7 +12,7 @@ export const usageText = defineText(
     reset: 'Reset',
     resetQuestion: 'Reset data usage?',
     resetWarning: "Today, this month and all time go back to zero. This can't be undone.",
-    resetFailed: "The counts couldn't be reset. Try again.",
+    resetFailed: "The counts couldn't be reset. Please try again.",
     meter: (size: string) => `${size} this session`,
     meterNetworks: { wifi: 'Wi-Fi', cellular: 'Mobile data', none: 'No network' },
     mobileDataNotice: 'You are listening on mobile data.',
@@ -25,7 +25,7 @@ export const usageText = defineText(
     estimates:
       'Οι τιμές είναι κατά προσέγγιση και δεν περιλαμβάνουν τα βίντεο. Η ακρόαση υπολογίζεται από τη διάρκειά της και τον ρυθμό μετάδοσης του σταθμού.',
     unreadable:
-      'Οι μετρήσεις δεν άνοιξαν. Κλείστε κάθε άλλο παράθυρο της εφαρμογής και ανοίξτε την ξανά.',
+      'Οι μετρήσεις δεν φορτώθηκαν. Κλείστε κάθε άλλο παράθυρο της εφαρμογής και ανοίξτε την ξανά.',
     reset: 'Μηδενισμός',
     resetQuestion: 'Να μηδενιστούν οι μετρήσεις;',
     resetWarning: 'Θα σβηστούν οι μετρήσεις όλων των ημερών. Η ενέργεια δεν αναιρείται.',
