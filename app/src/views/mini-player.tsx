@@ -1,5 +1,5 @@
 import type { Station } from '@greek-radio/domain/models/station';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -20,13 +20,23 @@ import { usePlaybackStatus } from './use-playback';
 import { useTransportButtons } from './use-transport-buttons';
 
 const CONTROLS_WIDTH = 5 * TOUCH_TARGET;
-const openNowPlaying = (): void => router.navigate('/now-playing');
+
+/** Goes back to Now Playing where it lies beneath this screen, so that copies never pile up. */
+function useOpenNowPlaying(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const isBeneath = navigation.getState()?.routes.some(({ name }) => name === 'now-playing');
+    if (isBeneath) router.dismissTo('/now-playing');
+    else router.navigate('/now-playing');
+  };
+}
 
 /** Hidden until there is a station. */
 export function MiniPlayer(): ReactNode {
   const station = useStore(useServices().playback.store, (state) => state.station);
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
+  const openNowPlaying = useOpenNowPlaying();
   if (!station) return null;
 
   // On a narrow phone the five controls need the whole width, so the artwork joins the text.
@@ -60,6 +70,7 @@ function Summary({
   const { colors } = useAppTheme();
   const text = useText(playerText);
   const { status, isWaiting, isTrouble } = usePlaybackStatus();
+  const openNowPlaying = useOpenNowPlaying();
   const line = status ?? (track ? trackLine(track) : text.live);
 
   return (

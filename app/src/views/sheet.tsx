@@ -5,12 +5,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import closeIcon from '@iconify-icons/ic/round-close';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
+import { READING_WIDTH } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { IconButton } from './icon-button';
 import { useBackButton } from './use-back-button';
@@ -25,6 +26,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { colors } = useAppTheme();
   const { close } = useText(commonText);
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - READING_WIDTH) / 2);
   useBackButton(onClose);
 
   return (
@@ -45,7 +47,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           handleComponent={null}
           backgroundComponent={null}
           backdropComponent={Backdrop}
-          style={[styles.sheet, { backgroundColor: colors.surfaceContainer }]}
+          style={[styles.sheet, { marginHorizontal, backgroundColor: colors.surfaceContainer }]}
         >
           <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}>
             <View style={styles.header}>

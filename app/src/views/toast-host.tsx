@@ -1,22 +1,32 @@
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
-import { READING_WIDTH, SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
+import { READING_WIDTH, SCREEN_MARGIN, SHORT_SCREEN, TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { PillButton } from './pill-button';
 
 const SHOWN_MS = 7000;
-/** Above the tab bar and the mini player, and above Now Playing's controls. */
-const CLEARANCE = 196;
+/** Clear of the mini player over the tab bar, and of Now Playing's controls. */
+const HIGH = 196;
+/** Clear of the mini player alone, and of both bars in their compact form. */
+const LOW = 112;
+
+function useClearance(): number {
+  const [screen] = useSegments();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  return screen === 'now-playing' || (screen === '(tabs)' && !isShort) ? HIGH : LOW;
+}
 
 export function ToastHost(): ReactNode {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const clearance = useClearance();
   useEffect(() => {
     if (!toast) return;
     // iOS has no live regions.
@@ -28,7 +38,7 @@ export function ToastHost(): ReactNode {
 
   const { text, action } = toast;
   return (
-    <View style={[styles.layer, { bottom: bottom + CLEARANCE }]}>
+    <View style={[styles.layer, { bottom: bottom + clearance }]}>
       <View
         role="alert"
         aria-live="polite"

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
+import { OfflineStrip } from '@/views/offline-strip';
 import { Screen } from '@/views/screen';
 import { CountryStations } from './country-stations';
 import { SectionTabs, type Section } from './section-tabs';
@@ -15,6 +16,7 @@ export function BrowseScreen(): ReactNode {
   return (
     <Screen kind="tab" title={browse}>
       <SectionTabs chosen={section} onChoose={setSection} />
+      <OfflineStrip />
       {section === 'world' ? (
         <WorldStations />
       ) : (

@@ -15,11 +15,11 @@ import { CarModeButton } from '@/views/car-mode-button';
 import { CataloguePlaceholder } from '@/views/catalogue-placeholder';
 import { IconButton } from '@/views/icon-button';
 import { MeanderBand } from '@/views/meander-band';
+import { OfflineStrip } from '@/views/offline-strip';
 import { Screen } from '@/views/screen';
 import { SectionHeading } from '@/views/section-heading';
 import { Top50Card } from '@/views/top-50-card';
 import { FavouritesRow } from './favourites-row';
-import { OfflineStrip } from '@/views/offline-strip';
 import { HEART_REACH, StationTile } from './station-tile';
 
 const SMALLEST_TILE = 84;

@@ -15,7 +15,7 @@ import { settingsText } from '@/locales/settings';
 import { stationRequestText } from '@/locales/station-request';
 import { usageText } from '@/locales/usage';
 import { useText } from '@/locales/use-text';
-import { READING_WIDTH } from '@/theme/sizes';
+import { READING_COLUMN } from '@/theme/sizes';
 import { ActionRow } from '@/views/action-row';
 import { Screen } from '@/views/screen';
 import { ChoiceRow } from './choice-row';
@@ -87,5 +87,5 @@ function UpdateStationsRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingBottom: 24 },
+  page: { ...READING_COLUMN, paddingBottom: 24 },
 });

@@ -7,7 +7,7 @@ import { composeMail } from '@/core/services/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { stationRequestText } from '@/locales/station-request';
 import { useText } from '@/locales/use-text';
-import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
 import { NoticeStrip } from '@/views/notice-strip';
 import { PillButton } from '@/views/pill-button';
 import { Screen } from '@/views/screen';
@@ -96,11 +96,5 @@ export function StationRequestScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    padding: SCREEN_MARGIN,
-    gap: 16,
-  },
+  page: { ...READING_COLUMN, padding: SCREEN_MARGIN, gap: 16 },
 });

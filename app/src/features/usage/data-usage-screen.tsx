@@ -6,7 +6,7 @@ import { USAGE_PERIODS } from '@/core/repositories/usage-log';
 import { useServices } from '@/core/use-services';
 import { usageText } from '@/locales/usage';
 import { useText } from '@/locales/use-text';
-import { READING_WIDTH, SCREEN_MARGIN } from '@/theme/sizes';
+import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { ConfirmDialog } from '@/views/confirm-dialog';
 import { EmptyState, LoadingState } from '@/views/empty-state';
@@ -77,12 +77,6 @@ function Totals(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    padding: SCREEN_MARGIN,
-    gap: 16,
-  },
+  page: { ...READING_COLUMN, padding: SCREEN_MARGIN, gap: 16 },
   reset: { alignSelf: 'flex-start' },
 });

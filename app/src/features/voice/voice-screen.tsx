@@ -7,7 +7,7 @@ import type { VoiceProblem } from '@/core/services/voice/voice-recorder';
 import { useServices } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { voiceText } from '@/locales/voice';
-import { READING_WIDTH } from '@/theme/sizes';
+import { READING_COLUMN } from '@/theme/sizes';
 import { EmptyState } from '@/views/empty-state';
 import { goBack } from '@/views/go-back';
 import { Screen } from '@/views/screen';
@@ -62,5 +62,5 @@ function VoiceMessage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  page: { flexGrow: 1, ...READING_COLUMN },
 });

@@ -27,7 +27,7 @@ export class VideoPlayer {
     this.services.soundFocus.claim(this.silence);
   }
 
-  /** Offers to resume the radio, if a video stopped it and it is still off. */
+  /** Offers to resume the radio, if a video stopped it, for as long as it stays that way. */
   close(): void {
     const { playback, soundFocus, toasts } = this.services;
     this.session.close();
@@ -35,7 +35,13 @@ export class VideoPlayer {
     const { phase, station } = playback.store.getState();
     if (this.stoppedRadio && station && !wantsSound(phase)) {
       const action = { label: this.text.resumeRadio, run: () => playback.resume() };
-      toasts.show({ text: this.text.radioPaused(station.name), action });
+      const offer = { text: this.text.radioPaused(station.name), action };
+      toasts.show(offer);
+      const stopWatching = playback.store.subscribe((now) => {
+        if (now.phase === phase) return;
+        stopWatching();
+        if (toasts.store.getState().toast === offer) toasts.dismiss();
+      });
     }
     this.stoppedRadio = false;
   }
