@@ -19,7 +19,8 @@ test('a double click presses one button, and never the one that takes its place'
   await expectSound(page);
 
   await button(page, 'Record').dblclick({ delay: 50 });
-  await expect(button(page, 'Stop recording')).toHaveText(/0:0[2-9]/);
+  await expect(page.getByText(/^0:0[2-9]$/).filter({ visible: true })).toBeVisible();
+  await expect(button(page, 'Stop recording')).toBeVisible();
   await button(page, 'Next station').dblclick({ delay: 50 });
   await expectSound(page, { source: '/bridge/c/' });
 });
@@ -74,4 +75,20 @@ test('in landscape a toast sits just above the mini player', async ({ page }) =>
   const gap = Number(bar?.y) - Number(toast?.y) - Number(toast?.height);
   expect(gap).toBeGreaterThanOrEqual(0);
   expect(gap).toBeLessThan(24);
+});
+
+test.describe('a second tab', () => {
+  test('blames the first tab, and not a full disk, for what it cannot save', async ({
+    page,
+    context,
+  }) => {
+    await expect(page.getByText('Tap ♥ on any station')).toBeVisible();
+    const second = await context.newPage();
+    await second.goto(page.url());
+    await button(second, 'Add Stand-in b to favourites').click();
+    await expect(second.getByRole('alert')).toContainText(/favourites.*Close any other copy/);
+    await listenTo(second, 'Stand-in a');
+    await button(second, 'Record').click();
+    await expect(second.getByRole('alert')).toContainText(/recordings.*Close any other copy/);
+  });
 });

@@ -26,7 +26,8 @@ export const recordingsText = defineText(
     kinds: { broadcast: 'Broadcast', voice: 'Voice message' },
     empty: 'No recordings yet',
     emptyHint: 'While a station plays, open Now Playing and tap Record.',
-    loadFailed: "Your recordings couldn't be read. Close the app and open it again.",
+    loadFailed:
+      "Your recordings couldn't be opened. Close any other copy of the app and start it again.",
     play: (title: string) => `Play ${title}`,
     pause: (title: string) => `Pause ${title}`,
     options: (title: string) => `Options for ${title}`,
@@ -68,7 +69,8 @@ export const recordingsText = defineText(
     empty: 'Δεν υπάρχουν ακόμη εγγραφές',
     emptyHint:
       'Όσο παίζει ένας σταθμός, πατήστε το όνομά του στο κάτω μέρος της οθόνης και έπειτα το κουμπί εγγραφής.',
-    loadFailed: 'Οι εγγραφές σας δεν φορτώθηκαν. Κλείστε την εφαρμογή και ανοίξτε την ξανά.',
+    loadFailed:
+      'Οι εγγραφές σας δεν φορτώθηκαν. Κλείστε κάθε άλλο παράθυρο της εφαρμογής και ανοίξτε την ξανά.',
     play: (title) => `Αναπαραγωγή: ${title}`,
     pause: (title) => `Παύση: ${title}`,
     options: (title) => `Επιλογές: ${title}`,

@@ -1,7 +1,7 @@
 const FREQUENCY = /(?<![\d.,])(?:8[7-9]|9\d|10[0-8])(?:[.,]\d)?(?![\d.,]|s\b)/;
 const COMMON_WORD = /^(?:RADIO|ΡΑΔΙΟ|FM|THE|Η|Ο|ΤΟ|ΤΗΣ|ΤΟΥ)$/;
 
-export interface StationMark {
+interface StationMark {
   /** Up to three capitals, without the tonos. */
   letters: string;
   frequency?: string;

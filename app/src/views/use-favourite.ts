@@ -4,6 +4,7 @@ import outlineHeart from '@iconify-icons/ic/round-favorite-border';
 import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
+import { homeText } from '@/locales/home';
 import { useText } from '@/locales/use-text';
 import type { Glyph } from './icon';
 
@@ -18,11 +19,15 @@ interface Heart {
 export function useFavourite(station: Station): Heart {
   const { favourites, toasts } = useServices();
   const text = useText(commonText);
+  const { favouritesFailed } = useText(homeText);
   const isFavourite = useStore(favourites.store, ({ entries }) =>
     entries.some(({ stationId }) => stationId === station.id),
   );
   const save = (change: Promise<void>): void =>
-    void change.catch(() => toasts.show({ text: text.favouriteNotSaved }));
+    void change.catch(() => {
+      const neverOpened = favourites.store.getState().status === 'failed';
+      toasts.show({ text: neverOpened ? favouritesFailed : text.favouriteNotSaved });
+    });
 
   const toggle = (): void => {
     const entry = favourites.store

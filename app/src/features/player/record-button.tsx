@@ -12,12 +12,14 @@ import { formatDuration } from '@/views/format-duration';
 import { IconButton } from '@/views/icon-button';
 
 export function RecordButton(): ReactNode {
-  const { recorder, network, toasts } = useServices();
+  const { recorder, recordings, network, toasts } = useServices();
   const seconds = useStore(recorder.store, (state) => state.active?.seconds);
   const { colors } = useAppTheme();
   const text = useText(recordingsText);
 
   const start = (): void => {
+    if (recordings.store.getState().status === 'failed')
+      return toasts.show({ text: text.loadFailed });
     // First, so that a refusal takes its place.
     if (network.store.getState().kind === 'cellular') toasts.show({ text: text.doublesTraffic });
     void recorder.start();
