@@ -22,7 +22,7 @@ import { KeyValueStore } from '@/core/storage/key-value';
 import { openUserDatabase } from '@/core/storage/user-database';
 import type { Services } from '@/core/use-services';
 
-export interface RunningServices {
+interface RunningServices {
   services: Services;
   dispose(): void;
 }

@@ -1,4 +1,4 @@
-export interface StationColours {
+interface StationColours {
   tile: string;
   disc: string;
   /** Now Playing's page and its buttons, in light and in dark. */

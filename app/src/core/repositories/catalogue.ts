@@ -11,7 +11,7 @@ const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 /** What Home shows when the catalogue ranks nothing. */
 const UNRANKED_TOP_COUNT = 30;
 
-export interface CatalogueState {
+interface CatalogueState {
   /** `failed` only when there is nothing to show. */
   status: 'loading' | 'ready' | 'failed';
   stations: readonly Station[];

@@ -5,13 +5,13 @@ import type { UserDatabase } from '../storage/user-database';
 import type { Catalogue } from './catalogue';
 
 /** A favourite keeps its own copy of the station, so that it outlives the catalogue's. */
-export interface FavouriteStation extends Favourite {
+interface FavouriteStation extends Favourite {
   station: Station;
 }
 
 type Row = Favourite & { station: string };
 
-export interface FavouritesState {
+interface FavouritesState {
   status: 'loading' | 'ready' | 'failed';
   entries: readonly FavouriteStation[];
 }

@@ -13,7 +13,7 @@ const MAX_AGE_MS = 2 * 60 * 1000;
 /** The backend's limit. */
 const MAX_IDS = 50;
 
-export interface SongSearch {
+interface SongSearch {
   stations: StationOnAir[];
   /** The backend has not yet heard every station. */
   isSweeping: boolean;

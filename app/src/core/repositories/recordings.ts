@@ -13,13 +13,13 @@ export interface StoredRecording extends Recording {
   stationName?: string;
 }
 
-export interface NewRecording extends Pick<Recording, 'kind' | 'title'> {
+interface NewRecording extends Pick<Recording, 'kind' | 'title'> {
   extension: string;
   station?: Station;
   durationSec?: number;
 }
 
-export interface RecordingsState {
+interface RecordingsState {
   status: 'loading' | 'ready' | 'failed';
   /** The saved ones, newest first. */
   entries: readonly StoredRecording[];

@@ -32,7 +32,7 @@ const parseSearches = (value: unknown): Search[] =>
     .array()
     .parse(value);
 
-export interface ChartState {
+interface ChartState {
   /** Absent until the cache or the backend gives a list. */
   entries?: readonly ChartEntry[];
   savedAt: number;

@@ -9,7 +9,7 @@ export const SETTING_CHOICES = {
   language: ['system', 'el', 'en'],
 } as const;
 
-export type SettingName = keyof typeof SETTING_CHOICES;
+type SettingName = keyof typeof SETTING_CHOICES;
 export type SettingValues = { [Name in SettingName]: (typeof SETTING_CHOICES)[Name][number] };
 
 export class Settings {

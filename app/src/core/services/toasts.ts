@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-export interface Toast {
+interface Toast {
   text: string;
   action?: { label: string; run(): void };
 }

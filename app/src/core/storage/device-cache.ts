@@ -5,7 +5,7 @@ import type { KeyValueStore } from './key-value';
 const FILE = 'cache.db';
 const MIGRATIONS = ['CREATE TABLE answers (key TEXT PRIMARY KEY, json TEXT NOT NULL)'];
 
-export interface Cached<T> {
+interface Cached<T> {
   value: T;
   savedAt: number;
 }

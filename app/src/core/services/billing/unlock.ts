@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { Billing, PurchaseOutcome, RestoreOutcome } from './billing';
 
-export interface UnlockState {
+interface UnlockState {
   /** False until the stored unlock has been read. */
   isKnown: boolean;
   isUnlocked: boolean;

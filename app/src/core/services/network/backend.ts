@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000;
 /** A request's headers and its answer's, which the app can't see whole. */
 const HEADER_BYTES = 550;
 
-export interface BackendRequest extends Pick<
+interface BackendRequest extends Pick<
   AxiosRequestConfig,
   'params' | 'signal' | 'headers' | 'validateStatus'
 > {

@@ -3,7 +3,7 @@ import type { StationAddress } from '../network/station-access';
 import type { OutputReading } from './radio-output';
 import { FIRST_SOUND_MS, LOW_BITRATE_KBPS, SILENT_MS, STALL_MS } from './timing';
 
-export type Progress = 'connecting' | 'playing' | 'stalled' | 'failed';
+type Progress = 'connecting' | 'playing' | 'stalled' | 'failed';
 
 /** One connection to one address. It judges progress by the position alone. */
 export class Attempt {

@@ -1,7 +1,7 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import type { OutputReading } from './radio-output';
 
-export type StreamCondition = Exclude<OutputReading['condition'], 'resumed'>;
+type StreamCondition = Exclude<OutputReading['condition'], 'resumed'>;
 
 /** What has happened since the source was set. */
 export interface SourceHistory {

@@ -17,13 +17,13 @@ const ENDED_BY: Partial<Record<Phase, StopReason>> = {
   listUnavailable: 'dropped',
 };
 
-export interface RecorderPorts extends CapturePorts {
+interface RecorderPorts extends CapturePorts {
   playback: Pick<Playback, 'store'>;
   titles: Pick<Titles, 'store' | 'feed'>;
   access: Pick<StationAccess, 'rawUrl'>;
 }
 
-export interface RecorderState {
+interface RecorderState {
   active?: { stationName: string; seconds: number };
   /** A recording that ended by itself, perhaps with the screen off, until the listener has seen it. */
   interrupted?: CaptureResult;

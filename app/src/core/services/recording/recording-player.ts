@@ -5,7 +5,7 @@ import { applyAudioMode } from '../audio-mode';
 import { Emitter } from '../emitter';
 import type { SoundFocus } from '../sound-focus';
 
-export interface RecordingPlayerState {
+interface RecordingPlayerState {
   /** The recording that is playing or paused. */
   id?: string;
   isPlaying: boolean;

@@ -15,13 +15,13 @@ const BURST_MS = 4000;
 /** After a silence this long, the song has probably ended. */
 const STALE_MS = 60_000;
 
-export interface TitlePorts extends TitleSources {
+interface TitlePorts extends TitleSources {
   now(): number;
   isOnCellular(): boolean;
   isScreenOff(): boolean;
 }
 
-export interface TitlesState {
+interface TitlesState {
   track: Track | null;
   /** What a probe found at the address in use. */
   stream?: Omit<ProbeResult, 'track'>;

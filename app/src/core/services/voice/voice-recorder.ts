@@ -17,7 +17,7 @@ const CHECK_MS = 100;
 /** Android can't finish a file much shorter than this. */
 const MIN_SECONDS = 1;
 
-export interface VoiceState {
+interface VoiceState {
   phase: 'idle' | 'starting' | 'recording' | 'saving';
   seconds: number;
 }

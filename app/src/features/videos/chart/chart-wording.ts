@@ -1,7 +1,7 @@
 import type { ChartEntry } from '@greek-radio/domain/models/video';
 import type { VideosText } from '@/locales/videos';
 
-export type Movement = { kind: 'new' | 'steady' } | { kind: 'up' | 'down'; places: number };
+type Movement = { kind: 'new' | 'steady' } | { kind: 'up' | 'down'; places: number };
 
 export const isByViews = (entry: ChartEntry | undefined): boolean => entry?.views !== undefined;
 

@@ -6,7 +6,7 @@ import { PageLink } from './page-link';
 /** This many failures in a row point to the connection, which skipping will not mend. */
 const MAX_SKIPS_IN_A_ROW = 5;
 
-export interface VideoState extends Omit<PlayerStatus, 'key' | 'videoId'> {
+interface VideoState extends Omit<PlayerStatus, 'key' | 'videoId'> {
   /** Absent while the player is closed. */
   video?: VideoResult;
   /** What next and previous follow. */
@@ -14,7 +14,7 @@ export interface VideoState extends Omit<PlayerStatus, 'key' | 'videoId'> {
   page?: PageLink;
 }
 
-export interface SessionPorts {
+interface SessionPorts {
   /** Silences whatever else is sounding. */
   takeSound(): void;
   onSkipped(video: VideoResult): void;
