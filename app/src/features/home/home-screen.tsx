@@ -61,7 +61,7 @@ export function HomeScreen(): ReactNode {
         key={columns}
         data={top}
         numColumns={columns}
-        initialNumToRender={4}
+        initialNumToRender={3}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StationTile station={item} list={list} size={tileSize} />}
         columnWrapperStyle={styles.row}
