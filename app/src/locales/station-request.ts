@@ -56,7 +56,7 @@ export const stationRequestText = defineText(
     discardQuestion: 'Να απορριφθεί το αίτημα;',
     discardWarning: 'Όσα γράψατε θα χαθούν.',
     discard: 'Απόρριψη',
-    keepEditing: 'Συνέχεια',
+    keepEditing: 'Συνέχεια συμπλήρωσης',
   },
 );
 
