@@ -1,4 +1,5 @@
-import type { Socket } from 'node:net';
+import { once } from 'node:events';
+import { connect, type Socket } from 'node:net';
 import { sourceAudioDir } from './audio-library';
 import { Exchange } from './exchange';
 import { Port } from './port';
@@ -58,7 +59,10 @@ export async function startStandins(options: StandinServerOptions = {}): Promise
 
   const sharedPort = await listen(port ?? 0);
   if (!port) await Promise.all(Array.from({ length: SPARE_PORTS }, addSpare));
-  const refusingUrl = (await Port.unused(host)).origin;
+  // The near end of a connection refuses others, and unlike a free port is handed to no listener.
+  const placeholder = connect(sharedPort.number, host).on('error', () => {});
+  await once(placeholder, 'connect');
+  const refusingUrl = sharedPort.origin.replace(/\d+$/, String(placeholder.localPort));
 
   return {
     add(id, standinOptions = {}) {
@@ -73,6 +77,7 @@ export async function startStandins(options: StandinServerOptions = {}): Promise
     },
 
     async close() {
+      placeholder.destroy();
       for (const listener of await Promise.all(opened)) listener.setOpen(false);
       const closings = [...sockets].map(
         (socket) => new Promise((resolve) => socket.destroy().once('close', resolve)),
