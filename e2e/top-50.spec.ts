@@ -1,10 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { button } from './support/app';
 import { expect, test } from './support/fixtures';
 import { chartRows, expectVideo, playerOf } from './support/videos';
 
 const HOUR = 3_600_000;
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('acceptance check 7: Top 50, opened from the video player, lists 50 items', async ({
   page,

@@ -2,6 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { BUNDLED_DATA } from '../scripts/launch/paths.js';
+import { button } from './support/app';
 import { expectSilence, expectSound, soundingSources } from './support/audio';
 import { expect, test } from './support/fixtures';
 import {
@@ -15,7 +16,6 @@ import {
 
 const SONG = 'DEIGMA AIGAIOU - SAMIOTISSA';
 const EMBED = 'https://127.0.0.1:9/embed';
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function watchSongOnAir(page: Page, url: string): Promise<void> {
   await page.goto(url);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { button } from './support/app';
 import { expectSilence, expectSound } from './support/audio';
 import { expect, test } from './support/fixtures';
+import { draftFrom } from './support/mail';
 import { listenTo } from './support/recordings';
 
 async function openRecorder(page: Page, url: string, stationName: string): Promise<void> {
@@ -9,23 +10,6 @@ async function openRecorder(page: Page, url: string, stationName: string): Promi
   await listenTo(page, stationName);
   await button(page, 'Voice message').click();
   await button(page, 'Unlock').click();
-}
-
-/** The mail link that a button follows. No mail program is started. */
-async function draftFrom(page: Page, name: string): Promise<URL> {
-  const followed = page.evaluate(
-    () =>
-      new Promise<string>((resolve) =>
-        addEventListener('click', (event) => {
-          const { href = '' } = event.target as HTMLAnchorElement;
-          if (!href.startsWith('mailto:')) return;
-          event.preventDefault();
-          resolve(href);
-        }),
-      ),
-  );
-  await button(page, name).click();
-  return new URL(await followed);
 }
 
 test('acceptance check 9: the unlock sheet appears, and after the purchase the recorder opens', async ({
