@@ -1,19 +1,19 @@
 import { createContext, use } from 'react';
-import type { Catalogue } from './repositories/catalogue';
-import type { Favourites } from './repositories/favourites';
-import type { Unlock } from './services/billing/unlock';
-import type { Videos } from './repositories/videos';
-import type { OnAir } from './repositories/on-air';
-import type { Backend } from './services/network/backend';
-import type { Network } from './services/network/network-state';
-import type { Playback } from './services/playback/playback';
-import type { RecordingServices } from './services/recording/create-recording-services';
-import type { Settings } from './services/settings';
-import type { SoundFocus } from './services/sound-focus';
-import type { Titles } from './services/titles/titles';
-import type { Toasts } from './services/toasts';
-import type { Traffic } from './services/traffic';
-import type { Usage } from './services/usage/create-usage';
+import type { Catalogue } from './stations/catalogue';
+import type { Favourites } from './stations/favourites';
+import type { Unlock } from './unlock/unlock';
+import type { Videos } from './videos/videos';
+import type { OnAir } from './stations/on-air';
+import type { Backend } from './platform/network/backend';
+import type { Network } from './platform/network/network-state';
+import type { Playback } from './radio/playback';
+import type { RecordingServices } from './recordings/create-recording-services';
+import type { Settings } from './settings/settings';
+import type { SoundFocus } from './platform/sound-focus';
+import type { Titles } from './radio/titles/titles';
+import type { Toasts } from './platform/toasts';
+import type { Traffic } from './platform/network/traffic';
+import type { Usage } from './usage/create-usage';
 
 /** What screens may use. The shell builds it once. */
 export interface Services extends RecordingServices {

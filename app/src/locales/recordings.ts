@@ -1,5 +1,5 @@
-import type { CaptureResult } from '@/core/services/recording/capture';
-import type { StopReason } from '@/core/services/recording/limits';
+import type { CaptureResult } from '@/core/recordings/capture';
+import type { StopReason } from '@/core/recordings/limits';
 import { defineText } from './language';
 
 export const recordingsText = defineText(

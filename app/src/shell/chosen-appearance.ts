@@ -1,5 +1,5 @@
 import type { Language } from '@greek-radio/domain/names/language';
-import type { SettingValues } from '@/core/services/settings';
+import type { SettingValues } from '@/core/settings/settings';
 import type { AppTheme } from '@/theme/theme';
 
 export interface ChosenAppearance {

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
-import { ToastHost } from '@/views/toast-host';
+import { ToastHost } from './toast-host';
 import { useDoubleClickGuard } from './use-double-click-guard';
 
 export function RootStack(): ReactNode {

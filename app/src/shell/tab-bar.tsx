@@ -11,8 +11,8 @@ import { useText } from '@/locales/use-text';
 import { FONT } from '@/theme/fonts';
 import { SHORT_SCREEN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { MiniPlayer } from '@/views/mini-player';
+import { Icon } from '@/views/controls/icon';
+import { MiniPlayer } from '@/views/player/mini-player';
 
 const TABS = {
   index: { label: 'home', icon: homeIcon },

@@ -1,4 +1,4 @@
-import { fileNameFor } from '@/core/services/recording/file-name';
+import { fileNameFor } from '@/core/recordings/file-name';
 
 test.each([
   ["Σ' αγαπώ & «άλλα» 🎶 100% #1", "Σ' αγαπώ & «άλλα» 🎶 100% #1.mp3"],

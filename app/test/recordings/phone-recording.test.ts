@@ -1,5 +1,5 @@
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
-import { MissingFileError } from '@/core/repositories/recordings';
+import { MissingFileError } from '@/core/recordings/recordings';
 import { audioSystem } from '../support/fake-expo-audio';
 import { disk } from '../support/fake-file-system';
 import { microphone } from '../support/fake-recorder';

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
 import { createStore } from 'zustand';
-import { Recordings } from '@/core/repositories/recordings';
-import { BroadcastRecorder } from '@/core/services/recording/broadcast-recorder';
-import { openUserDatabase } from '@/core/storage/user-database';
+import { Recordings } from '@/core/recordings/recordings';
+import { BroadcastRecorder } from '@/core/recordings/broadcast-recorder';
+import { openUserDatabase } from '@/core/platform/storage/user-database';
 import { closeAfterTest } from '../support/opened';
 
 export const STATION = { id: 'a', name: 'Ράδιο Α', country: 'GR' };

@@ -1,5 +1,5 @@
-import { UsageLog } from '@/core/repositories/usage-log';
-import { openUserDatabase } from '@/core/storage/user-database';
+import { UsageLog } from '@/core/usage/usage-log';
+import { openUserDatabase } from '@/core/platform/storage/user-database';
 import { setNetwork } from '../support/fake-netinfo';
 import { eventually, lockPhone, sleep, unlockPhone } from '../support/phone';
 import { startServers } from '../support/servers';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { UsageLog } from '@/core/repositories/usage-log';
-import { UsageCounter } from '@/core/services/usage/usage-counter';
-import { openUserDatabase } from '@/core/storage/user-database';
+import { UsageLog } from '@/core/usage/usage-log';
+import { UsageCounter } from '@/core/usage/usage-counter';
+import { openUserDatabase } from '@/core/platform/storage/user-database';
 import { dataSize } from '@/locales/data-size';
 import { databaseFile } from '../support/fake-sqlite';
 import { sleep } from '../support/phone';

@@ -1,4 +1,4 @@
-import { VideoSession } from '@/features/videos/video-player/video-session';
+import { VideoSession } from '@/core/videos/video-session';
 
 const queue = [...'abcdefgh'].map((videoId) => ({ videoId, title: videoId }));
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
-import { OfflineStrip } from '@/views/offline-strip';
-import { Screen } from '@/views/screen';
+import { OfflineStrip } from '@/views/frame/offline-strip';
+import { Screen } from '@/views/frame/screen';
 import { CountryStations } from './country-stations';
 import { SectionTabs, type Section } from './section-tabs';
 import { NO_FILTERS } from './station-filters';

@@ -6,9 +6,9 @@ import { useServices } from '@/core/use-services';
 import { browseText } from '@/locales/browse';
 import { useLanguage, useText } from '@/locales/use-text';
 import { SCREEN_MARGIN } from '@/theme/sizes';
-import { CataloguePlaceholder } from '@/views/catalogue-placeholder';
-import { EmptyState } from '@/views/empty-state';
-import { StationListView } from '@/views/station-list-view';
+import { CataloguePlaceholder } from '@/views/stations/catalogue-placeholder';
+import { EmptyState } from '@/views/controls/empty-state';
+import { StationListView } from '@/views/stations/station-list-view';
 import { FilterMenu } from './filter-menu';
 import {
   applyFilters,

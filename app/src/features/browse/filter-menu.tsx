@@ -4,9 +4,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { RadioGroup } from '@/views/radio-group';
-import { Sheet } from '@/views/sheet';
+import { Icon } from '@/views/controls/icon';
+import { RadioGroup } from '@/views/controls/radio-group';
+import { Sheet } from '@/views/controls/sheet';
 
 const ALL = '*';
 

@@ -5,17 +5,17 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { worldStationsQuery } from '@/core/repositories/world-stations';
+import { worldStationsQuery } from '@/core/stations/world-stations';
 import { browseText } from '@/locales/browse';
 import { commonText } from '@/locales/common';
 import { useLanguage, useText } from '@/locales/use-text';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { EmptyState, LoadingState } from '@/views/empty-state';
-import { IconButton } from '@/views/icon-button';
-import { PillButton } from '@/views/pill-button';
-import { StationListView } from '@/views/station-list-view';
-import { useBackButton } from '@/views/use-back-button';
+import { EmptyState, LoadingState } from '@/views/controls/empty-state';
+import { IconButton } from '@/views/controls/icon-button';
+import { PillButton } from '@/views/controls/pill-button';
+import { StationListView } from '@/views/stations/station-list-view';
+import { useBackButton } from '@/views/controls/use-back-button';
 
 const PAGE_SIZE = 50;
 

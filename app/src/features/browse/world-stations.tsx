@@ -10,7 +10,7 @@ import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useLanguage } from '@/locales/use-text';
 import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
-import { Icon, type Glyph } from '@/views/icon';
+import { Icon, type Glyph } from '@/views/controls/icon';
 import { GenreStations } from './genre-stations';
 
 const SPOKEN_GENRE_ICONS: Record<string, Glyph> = {

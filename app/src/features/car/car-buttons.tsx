@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { CAR_COLOURS } from '@/theme/car-colours';
-import { IconButton } from '@/views/icon-button';
-import { usePlaybackStatus } from '@/views/use-playback';
-import { useTransportButtons } from '@/views/use-transport-buttons';
+import { IconButton } from '@/views/controls/icon-button';
+import { usePlaybackStatus } from '@/views/player/use-playback';
+import { useTransportButtons } from '@/views/player/use-transport-buttons';
 import { useFirstList } from './use-first-list';
 
 export function CarButtons({ isLandscape }: { isLandscape: boolean }): ReactNode {

@@ -7,8 +7,8 @@ import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { CAR_COLOURS } from '@/theme/car-colours';
 import { FONT } from '@/theme/fonts';
-import { trackLine } from '@/views/track-line';
-import { usePlaybackStatus } from '@/views/use-playback';
+import { trackLine } from '@/views/stations/track-line';
+import { usePlaybackStatus } from '@/views/player/use-playback';
 import { useFirstList } from './use-first-list';
 
 /** The text is large already, and more would take the buttons' room. */

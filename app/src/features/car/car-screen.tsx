@@ -13,9 +13,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { carText } from '@/locales/car';
 import { useText } from '@/locales/use-text';
 import { CAR_COLOURS } from '@/theme/car-colours';
-import { goBack } from '@/views/go-back';
-import { IconButton } from '@/views/icon-button';
-import { MobileDataStrip } from '@/views/mobile-data-strip';
+import { goBack } from '@/views/frame/go-back';
+import { IconButton } from '@/views/controls/icon-button';
+import { MobileDataStrip } from '@/views/frame/mobile-data-strip';
 import { CarButtons } from './car-buttons';
 import { CarDisplay } from './car-display';
 

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { StationList } from '@/core/services/playback/playback-state';
+import type { StationList } from '@/core/radio/playback-state';
 import { useServices } from '@/core/use-services';
 
 /** Where car mode begins when no station has been chosen: the favourites, or else the top stations. */

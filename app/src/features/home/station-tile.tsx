@@ -3,14 +3,14 @@ import soundIcon from '@iconify-icons/ic/round-equalizer';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { StationList } from '@/core/services/playback/playback-state';
+import type { StationList } from '@/core/radio/playback-state';
 import { FONT } from '@/theme/fonts';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { StationButton } from '@/views/station-button';
-import { useFavourite } from '@/views/use-favourite';
-import { useIsTunedIn } from '@/views/use-playback';
+import { Icon } from '@/views/controls/icon';
+import { StationButton } from '@/views/stations/station-button';
+import { useFavourite } from '@/views/stations/use-favourite';
+import { useIsTunedIn } from '@/views/player/use-playback';
 
 interface Props {
   station: Station;

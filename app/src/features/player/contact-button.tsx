@@ -4,13 +4,13 @@ import contactIcon from '@iconify-icons/ic/outline-contact-mail';
 import mailIcon from '@iconify-icons/ic/outline-mail';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { composeMail } from '@/core/services/mail/compose-mail';
+import { composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { contactText } from '@/locales/contact';
 import { useText } from '@/locales/use-text';
-import { ActionRow } from '@/views/action-row';
-import { IconButton } from '@/views/icon-button';
-import { Sheet } from '@/views/sheet';
+import { ActionRow } from '@/views/controls/action-row';
+import { IconButton } from '@/views/controls/icon-button';
+import { Sheet } from '@/views/controls/sheet';
 import { phoneLink } from './phone-link';
 
 /** Opens the contact sheet. A station with no details has no button. */

@@ -6,9 +6,9 @@ import { useServices } from '@/core/use-services';
 import { playerText } from '@/locales/player';
 import { useText } from '@/locales/use-text';
 import type { PageTint } from '@/theme/station-colours';
-import { PillButton } from '@/views/pill-button';
-import { usePlaybackStatus } from '@/views/use-playback';
-import { useTransportButtons } from '@/views/use-transport-buttons';
+import { PillButton } from '@/views/controls/pill-button';
+import { usePlaybackStatus } from '@/views/player/use-playback';
+import { useTransportButtons } from '@/views/player/use-transport-buttons';
 
 /** The one pill: the way out of a dead station, otherwise the song's video. */
 export function MainAction({ tint }: { tint: PageTint }): ReactNode {

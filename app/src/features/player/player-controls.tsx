@@ -2,10 +2,10 @@ import type { Station } from '@greek-radio/domain/models/station';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PageTint } from '@/theme/station-colours';
-import { FavouriteButton } from '@/views/favourite-button';
-import { goBack } from '@/views/go-back';
-import { IconButton } from '@/views/icon-button';
-import { useTransportButtons } from '@/views/use-transport-buttons';
+import { FavouriteButton } from '@/views/stations/favourite-button';
+import { goBack } from '@/views/frame/go-back';
+import { IconButton } from '@/views/controls/icon-button';
+import { useTransportButtons } from '@/views/player/use-transport-buttons';
 
 export function PlayerControls({ station, tint }: { station: Station; tint: PageTint }): ReactNode {
   const { stop, previous, toggle, next } = useTransportButtons();

@@ -8,8 +8,8 @@ import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
-import { formatDuration } from '@/views/format-duration';
-import { IconButton } from '@/views/icon-button';
+import { formatDuration } from '@/locales/format-duration';
+import { IconButton } from '@/views/controls/icon-button';
 
 export function RecordButton(): ReactNode {
   const { recorder, recordings, network, toasts } = useServices();

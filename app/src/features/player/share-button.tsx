@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/core/use-services';
 import { contactText } from '@/locales/contact';
 import { useText } from '@/locales/use-text';
-import { IconButton } from '@/views/icon-button';
-import { useShareText } from '@/views/use-share-text';
+import { IconButton } from '@/views/controls/icon-button';
+import { useShareText } from '@/views/frame/use-share-text';
 
 export function ShareButton({ station }: { station: Station }): ReactNode {
   const { titles } = useServices();

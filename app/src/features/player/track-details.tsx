@@ -7,8 +7,8 @@ import { useServices } from '@/core/use-services';
 import { playerText } from '@/locales/player';
 import { useLanguage, useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
-import { stationSummary } from '@/views/station-summary';
-import { usePlaybackStatus } from '@/views/use-playback';
+import { stationSummary } from '@/views/stations/station-summary';
+import { usePlaybackStatus } from '@/views/player/use-playback';
 
 /** The song and its artist, or the station when it names none, over the playback state. */
 export function TrackDetails({ station }: { station: Station }): ReactNode {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useText } from '@/locales/use-text';
 import { voiceText } from '@/locales/voice';
-import { IconButton } from '@/views/icon-button';
+import { IconButton } from '@/views/controls/icon-button';
 
 export function VoiceMessageButton(): ReactNode {
   const { title } = useText(voiceText);

@@ -8,9 +8,9 @@ import { recordingsText, stopMessage } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { formatDuration } from '@/views/format-duration';
-import { IconButton } from '@/views/icon-button';
-import { NoticeStrip } from '@/views/notice-strip';
+import { formatDuration } from '@/locales/format-duration';
+import { IconButton } from '@/views/controls/icon-button';
+import { NoticeStrip } from '@/views/controls/notice-strip';
 
 /** The recording under way, or why the last one ended by itself. */
 export function RecorderStrip(): ReactNode {

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import type { StoredRecording } from '@/core/repositories/recordings';
-import { MAX_TITLE_LENGTH } from '@/core/services/recording/limits';
+import type { StoredRecording } from '@/core/recordings/recordings';
+import { MAX_TITLE_LENGTH } from '@/core/recordings/limits';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
-import { ConfirmDialog } from '@/views/confirm-dialog';
-import { TextField } from '@/views/text-field';
+import { ConfirmDialog } from '@/views/controls/confirm-dialog';
+import { TextField } from '@/views/controls/text-field';
 
 interface Props {
   recording: StoredRecording;

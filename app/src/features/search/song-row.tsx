@@ -4,13 +4,13 @@ import playIcon from '@iconify-icons/ic/round-play-arrow';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { StationList } from '@/core/services/playback/playback-state';
+import type { StationList } from '@/core/radio/playback-state';
 import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { StationButton } from '@/views/station-button';
-import { useIsTunedIn } from '@/views/use-playback';
+import { Icon } from '@/views/controls/icon';
+import { StationButton } from '@/views/stations/station-button';
+import { useIsTunedIn } from '@/views/player/use-playback';
 
 interface Props {
   result: StationOnAir;

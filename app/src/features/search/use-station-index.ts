@@ -4,7 +4,7 @@ import type { Station } from '@greek-radio/domain/models/station';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { worldStationsQuery } from '@/core/repositories/world-stations';
+import { worldStationsQuery } from '@/core/stations/world-stations';
 import { useServices } from '@/core/use-services';
 
 /** Small enough to fit in a frame on a phone. */

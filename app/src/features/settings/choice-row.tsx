@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { SETTING_CHOICES } from '@/core/services/settings';
+import { SETTING_CHOICES } from '@/core/settings/settings';
 import { useServices } from '@/core/use-services';
 import { settingsText } from '@/locales/settings';
 import { useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
-import { ActionRow } from '@/views/action-row';
-import type { Glyph } from '@/views/icon';
-import { Sheet } from '@/views/sheet';
-import { RadioGroup } from '@/views/radio-group';
+import { ActionRow } from '@/views/controls/action-row';
+import type { Glyph } from '@/views/controls/icon';
+import { Sheet } from '@/views/controls/sheet';
+import { RadioGroup } from '@/views/controls/radio-group';
 
 interface Props {
   name: 'quality' | 'theme' | 'language';

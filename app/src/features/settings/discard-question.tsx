@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { stationRequestText } from '@/locales/station-request';
 import { useText } from '@/locales/use-text';
-import { ConfirmDialog } from '@/views/confirm-dialog';
+import { ConfirmDialog } from '@/views/controls/confirm-dialog';
 
 interface Props {
   hasChanges: boolean;

@@ -5,8 +5,8 @@ import { Text } from 'react-native-paper';
 import { stationRequestText } from '@/locales/station-request';
 import { useText } from '@/locales/use-text';
 import { useAppTheme } from '@/theme/theme';
-import { RadioGroup } from '@/views/radio-group';
-import { TextField } from '@/views/text-field';
+import { RadioGroup } from '@/views/controls/radio-group';
+import { TextField } from '@/views/controls/text-field';
 import { REQUEST_TYPES, type StationRequest } from './station-request';
 
 interface FieldProps {

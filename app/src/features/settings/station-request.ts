@@ -1,6 +1,6 @@
 import { stationSchema, webAddressSchema } from '@greek-radio/domain/models/station';
 import { z } from 'zod';
-import type { MailDraft } from '@/core/services/mail/mail-draft';
+import type { MailDraft } from '@/core/platform/mail/mail-draft';
 import type { StationRequestText } from '@/locales/station-request';
 
 export const REQUEST_TYPES = ['add', 'remove'] as const;

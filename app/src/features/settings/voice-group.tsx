@@ -6,8 +6,8 @@ import { useServices } from '@/core/use-services';
 import { settingsText } from '@/locales/settings';
 import { unlockText } from '@/locales/unlock';
 import { useText } from '@/locales/use-text';
-import { ActionRow } from '@/views/action-row';
-import { UnlockSheet } from '@/views/unlock-sheet';
+import { ActionRow } from '@/views/controls/action-row';
+import { UnlockSheet } from '@/views/recordings/unlock-sheet';
 import { SettingsGroup } from './settings-group';
 
 export function VoiceGroup(): ReactNode {

@@ -2,7 +2,7 @@ import type { NetworkKind } from '@greek-radio/domain/models/usage-record';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { UsagePeriod, UsageTotal } from '@/core/repositories/usage-log';
+import type { UsagePeriod, UsageTotal } from '@/core/usage/usage-log';
 import { dataSize } from '@/locales/data-size';
 import { usageText } from '@/locales/usage';
 import { useLanguage, useText } from '@/locales/use-text';

@@ -1,11 +1,11 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Screen } from '@/views/screen';
+import { Screen } from '@/views/frame/screen';
 import { FullScreenMode } from './video-player/full-screen-mode';
 import { PlayerPane } from './video-player/player-pane';
 import { useFullScreen } from './video-player/use-full-screen';
-import type { VideoSession } from './video-player/video-session';
+import type { VideoSession } from '@/core/videos/video-session';
 
 /** Long enough for the list to be drawn first. */
 const WARM_UP_DELAY_MS = 250;

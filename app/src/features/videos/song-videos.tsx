@@ -10,13 +10,13 @@ import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
-import { EmptyState, LoadingState } from '@/views/empty-state';
-import { goBack } from '@/views/go-back';
-import { SectionHeading } from '@/views/section-heading';
-import { Top50Card } from '@/views/top-50-card';
-import { VideoRow } from '@/views/video-row';
+import { EmptyState, LoadingState } from '@/views/controls/empty-state';
+import { goBack } from '@/views/frame/go-back';
+import { SectionHeading } from '@/views/controls/section-heading';
+import { Top50Card } from '@/views/videos/top-50-card';
+import { VideoRow } from '@/views/videos/video-row';
 import type { VideoPlayer } from './video-player/use-video-player';
-import type { VideoSession } from './video-player/video-session';
+import type { VideoSession } from '@/core/videos/video-session';
 
 interface Props {
   videoId?: string;

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
-import { goBack } from '@/views/go-back';
+import { goBack } from '@/views/frame/go-back';
 import { Chart, ChartActions } from './chart/chart';
 import { PlayerScreen } from './player-screen';
 import { useVideoPlayer } from './video-player/use-video-player';

@@ -4,19 +4,19 @@ import stationIcon from '@iconify-icons/ic/round-radio';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { StoredRecording } from '@/core/repositories/recordings';
-import { CAN_ATTACH, composeMail } from '@/core/services/mail/compose-mail';
+import type { StoredRecording } from '@/core/recordings/recordings';
+import { CAN_ATTACH, composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
 import { voiceText } from '@/locales/voice';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { ConfirmDialog } from '@/views/confirm-dialog';
-import { PillButton } from '@/views/pill-button';
-import { RecordingRow } from '@/views/recording-row';
-import { SectionHeading } from '@/views/section-heading';
-import { useRecordingActions } from '@/views/use-recording-actions';
+import { ConfirmDialog } from '@/views/controls/confirm-dialog';
+import { PillButton } from '@/views/controls/pill-button';
+import { RecordingRow } from '@/views/recordings/recording-row';
+import { SectionHeading } from '@/views/controls/section-heading';
+import { useRecordingActions } from '@/views/recordings/use-recording-actions';
 
 interface Props {
   clip: StoredRecording;

@@ -12,10 +12,10 @@ import { videosText } from '@/locales/videos';
 import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { PillButton } from '@/views/pill-button';
-import { SearchField } from '@/views/search-field';
-import type { VideoSession } from '../video-player/video-session';
+import { Icon } from '@/views/controls/icon';
+import { PillButton } from '@/views/controls/pill-button';
+import { SearchField } from '@/views/controls/search-field';
+import type { VideoSession } from '@/core/videos/video-session';
 import { ageOf, isByViews } from './chart-wording';
 
 const AGE_TICK_MS = 30_000;

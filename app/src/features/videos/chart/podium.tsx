@@ -9,9 +9,9 @@ import { FONT } from '@/theme/fonts';
 import { ON_PICTURE } from '@/theme/on-picture';
 import { SCREEN_MARGIN, SHORT_SCREEN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
-import { videoCredit } from '@/views/video-row';
-import { VideoThumbnail } from '@/views/video-thumbnail';
+import { Icon } from '@/views/controls/icon';
+import { videoCredit } from '@/views/videos/video-row';
+import { VideoThumbnail } from '@/views/videos/video-thumbnail';
 import { figureOf, spokenStanding } from './chart-wording';
 import { MovementMark } from './movement-mark';
 

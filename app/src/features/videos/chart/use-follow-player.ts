@@ -1,7 +1,7 @@
 import type { ChartEntry, VideoResult } from '@greek-radio/domain/models/video';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
-import type { VideoSession } from '../video-player/video-session';
+import type { VideoSession } from '@/core/videos/video-session';
 
 /** Lets the list settle under a player that has just opened. */
 const SETTLE_MS = 350;

@@ -9,7 +9,7 @@ import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { Icon } from '@/views/icon';
+import { Icon } from '@/views/controls/icon';
 
 const ASK_EVERY_MS = 15_000;
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { ON_PICTURE } from '@/theme/on-picture';
-import type { PageLink } from './page-link';
+import type { PageLink } from '@/core/videos/page-link';
 
 export interface PlayerFrameProps {
   link: PageLink;

@@ -15,7 +15,7 @@ import { StageCover } from './stage-cover';
 import { useFadingControls } from './use-fading-controls';
 import type { FullScreen } from './use-full-screen';
 import { VideoControls } from './video-controls';
-import { isRunning, type VideoSession } from './video-session';
+import { isRunning, type VideoSession } from '@/core/videos/video-session';
 
 /** Of the window's height, so that the list under the player keeps some room. */
 const TALLEST_STAGE = 0.4;

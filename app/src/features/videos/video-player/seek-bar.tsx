@@ -6,8 +6,8 @@ import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { formatDuration } from '@/views/format-duration';
-import type { VideoSession } from './video-session';
+import { formatDuration } from '@/locales/format-duration';
+import type { VideoSession } from '@/core/videos/video-session';
 
 const STEP_SECONDS = 5;
 const THUMB = 14;

@@ -8,9 +8,9 @@ import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { ON_PICTURE } from '@/theme/on-picture';
 import { themes } from '@/theme/theme';
-import { PillButton } from '@/views/pill-button';
-import { VideoThumbnail } from '@/views/video-thumbnail';
-import { neighbour, type VideoSession } from './video-session';
+import { PillButton } from '@/views/controls/pill-button';
+import { VideoThumbnail } from '@/views/videos/video-thumbnail';
+import { neighbour, type VideoSession } from '@/core/videos/video-session';
 
 const { primary, onPrimary, secondaryContainer, onSecondaryContainer } = themes.dark.colors;
 

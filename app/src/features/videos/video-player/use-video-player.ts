@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { wantsSound } from '@/core/services/playback/playback-state';
+import { wantsSound } from '@/core/radio/playback-state';
 import { useServices, type Services } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { videosText, type VideosText } from '@/locales/videos';
-import { VideoSession } from './video-session';
+import { VideoSession } from '@/core/videos/video-session';
 
 /** A screen's video session, and the terms on which it shares the speaker with the radio. */
 export class VideoPlayer {

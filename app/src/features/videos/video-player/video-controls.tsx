@@ -15,11 +15,11 @@ import { videosText } from '@/locales/videos';
 import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { IconButton } from '@/views/icon-button';
-import { videoCredit } from '@/views/video-row';
+import { IconButton } from '@/views/controls/icon-button';
+import { videoCredit } from '@/views/videos/video-row';
 import { SeekBar } from './seek-bar';
 import type { FullScreen } from './use-full-screen';
-import { isRunning, neighbour, type VideoSession } from './video-session';
+import { isRunning, neighbour, type VideoSession } from '@/core/videos/video-session';
 
 interface Props {
   session: VideoSession;

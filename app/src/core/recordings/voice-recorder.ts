@@ -1,0 +1,110 @@
+import type { Station } from '@greek-radio/domain/models/station';
+import {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  type AudioRecorder,
+} from 'expo-audio';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand';
+import type { Recordings, StoredRecording } from './recordings';
+import type { AudioFolder } from './audio-folder';
+import { applyAudioMode } from '@/core/platform/audio-mode';
+import { MAX_VOICE_SECONDS } from './limits';
+import type { SoundFocus } from '@/core/platform/sound-focus';
+import { createMicrophone, VOICE_EXTENSION } from './microphone';
+
+const CHECK_MS = 100;
+/** Android can't finish a file much shorter than this. */
+const MIN_SECONDS = 1;
+
+interface VoiceState {
+  phase: 'idle' | 'starting' | 'recording' | 'saving';
+  seconds: number;
+}
+
+/** `just-allowed`: the permission question took the finger off the button, so nothing began. */
+export type VoiceProblem = 'denied' | 'just-allowed' | 'too-short' | 'failed';
+
+interface Ports {
+  recordings: Pick<Recordings, 'begin' | 'finish'>;
+  folder: Pick<AudioFolder, 'adopt'>;
+  soundFocus: SoundFocus;
+}
+
+/** Records one voice message at a time, and saves it among the recordings. */
+export class VoiceRecorder {
+  readonly store = createStore<VoiceState>(() => ({ phase: 'idle', seconds: 0 }));
+  private isStopWanted = false;
+  private onStopWanted?: () => void;
+
+  constructor(private readonly ports: Ports) {}
+
+  /** Records until `stop`, the time limit, a call or leaving the app. Never rejects. */
+  async record(title: string, station?: Station): Promise<StoredRecording | VoiceProblem> {
+    if (this.store.getState().phase !== 'idle') return 'failed';
+    this.isStopWanted = false;
+    this.store.setState({ phase: 'starting' });
+    try {
+      if (!(await getRecordingPermissionsAsync()).granted) {
+        return (await requestRecordingPermissionsAsync()).granted ? 'just-allowed' : 'denied';
+      }
+      const { uri, seconds } = await this.listen();
+      if (seconds < MIN_SECONDS) return 'too-short';
+
+      const { recordings, folder } = this.ports;
+      const durationSec = Math.min(MAX_VOICE_SECONDS, Math.round(seconds));
+      const details = { title, station, durationSec, extension: VOICE_EXTENSION };
+      const begun = await recordings.begin({ kind: 'voice', ...details });
+      await folder.adopt(uri, begun.filePath);
+      return (await recordings.finish(begun, durationSec)) ?? 'failed';
+    } catch {
+      return 'failed';
+    } finally {
+      this.store.setState({ phase: 'idle', seconds: 0 });
+    }
+  }
+
+  readonly stop = (): void => {
+    this.isStopWanted = true;
+    this.onStopWanted?.();
+  };
+
+  private async listen(): Promise<{ uri: string; seconds: number }> {
+    let microphone: AudioRecorder | undefined;
+    this.ports.soundFocus.claim(this.stop);
+    try {
+      await applyAudioMode({ allowsRecording: true });
+      microphone = createMicrophone();
+      await microphone.prepareToRecordAsync();
+      // Even if the finger has lifted: only stopping a recorder that ran frees a browser's microphone.
+      microphone.record();
+      this.store.setState({ phase: 'recording' });
+      await this.untilStopped(microphone);
+
+      const seconds = microphone.getStatus().durationMillis / 1000;
+      this.store.setState({ phase: 'saving' });
+      await microphone.stop();
+      return { uri: microphone.uri ?? '', seconds };
+    } finally {
+      microphone?.release();
+      this.ports.soundFocus.release(this.stop);
+      // Left on, iOS would keep playing the radio in its telephone-quality mode.
+      await applyAudioMode().catch(() => undefined);
+    }
+  }
+
+  private async untilStopped(microphone: AudioRecorder): Promise<void> {
+    const timer = setInterval(() => {
+      const { isRecording, durationMillis } = microphone.getStatus();
+      const seconds = Math.floor(durationMillis / 1000);
+      if (seconds !== this.store.getState().seconds) this.store.setState({ seconds });
+      if (!isRecording || durationMillis + 2 * CHECK_MS >= MAX_VOICE_SECONDS * 1000) this.stop();
+    }, CHECK_MS);
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state === 'background') this.stop();
+    });
+    if (!this.isStopWanted) await new Promise<void>((resolve) => (this.onStopWanted = resolve));
+    clearInterval(timer);
+    leaving.remove();
+  }
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import { phoneLink } from '@/features/player/phone-link';
+import { otherApps } from '../support/fake-other-apps';
+import { launchApp } from '../support/launch-app';
+import { eventually } from '../support/phone';
+import { press } from '../support/press';
+import { startServers } from '../support/servers';
+
+const NAME = `Ράδιο "Κύμα" & Σ' αγαπώ 99/5 🎶`;
+
+async function nowPlaying(details, title) {
+  await startServers({ stations: { a: { title, station: { name: NAME, ...details } } } });
+  await launchApp();
+  await press(NAME);
+  await press('Open Now Playing');
+}
+
+test('sharing keeps odd names whole, and a sheet that fails is reported', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  await nowPlaying({}, 'AC/DC - "Γιατί;" &amp; $1 🎸');
+  await eventually(() => screen.getByText('AC/DC'));
+  await press('Share');
+  expect(share.mock.calls).toEqual([[{ message: `Listening to "Γιατί;" & $1 🎸 on ${NAME}` }]]);
+  expect(screen.queryByRole('button', { name: 'Contact' })).toBeNull();
+
+  share.mockRejectedValue(new Error('Failed to open share dialog'));
+  await press('Share');
+  await eventually(() => screen.getByText(/couldn't be shared/));
+});
+
+test('the producer can be mailed and called, and the details are shown when that fails', async () => {
+  await nowPlaying({
+    producerEmail: 'producer@radio.example',
+    stationEmail: 'studio@radio.example',
+    producerPhone: '+30 000 000 0000',
+  });
+  const choose = (action) => press('Contact').then(() => press(action));
+  await choose(/^E-mail the producer/);
+  await eventually(() =>
+    expect(otherApps.drafts).toMatchObject([
+      { recipients: ['producer@radio.example'], subject: `A listener's message for ${NAME}` },
+    ]),
+  );
+  otherApps.hasMailAccount = false;
+  await choose(/^E-mail the producer/);
+  await eventually(() => screen.getByText(/The address is producer@radio.example$/));
+
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  await choose(/^Call the producer/);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+300000000000');
+  await eventually(() => screen.getByText(/The number is \+30 000 000 0000$/));
+});
+
+test('a station with only its own address offers that', async () => {
+  await nowPlaying({ stationEmail: 'studio@radio.example' });
+  await press('Contact');
+  await press(/^E-mail the station/);
+  await eventually(() => expect(otherApps.drafts[0].recipients).toEqual(['studio@radio.example']));
+});
+
+test.each([
+  ['(000) 00-00.000', 'tel:0000000000'],
+  ['Τηλ. 000 0000000 (εσωτ. 12)', 'tel:0000000000'],
+  ['+357 00 000000 / 00 000001', 'tel:+35700000000'],
+  ['μόνο με e-mail', undefined],
+])('the phone text %s dials %s', (phone, link) => {
+  expect(phoneLink(phone)).toBe(link);
+});
