@@ -11,7 +11,7 @@ import { EmptyState } from '@/views/controls/empty-state';
 import { StationListView } from '@/views/stations/station-list-view';
 import { FilterMenu } from './filter-menu';
 import {
-  applyFilters,
+  narrowStations,
   FILTER_GENRES,
   NO_FILTERS,
   NO_REGION,
@@ -36,7 +36,7 @@ export function CountryStations({ country, filters, onFilter }: Props): ReactNod
   const list = useMemo(
     () => ({
       id: `browse/${country}/${filters.genre ?? 'all'}/${filters.region ?? 'all'}`,
-      stations: applyFilters(stations, filters),
+      stations: narrowStations(stations, filters),
     }),
     [country, stations, filters],
   );

@@ -22,7 +22,10 @@ export function stationsOf(country: 'GR' | 'CY', stations: readonly Station[]): 
   return stations.filter((station) => (station.country === 'CY') === (country === 'CY'));
 }
 
-export function applyFilters(stations: readonly Station[], { genre, region }: Filters): Station[] {
+export function narrowStations(
+  stations: readonly Station[],
+  { genre, region }: Filters,
+): Station[] {
   return stations.filter(
     (station) =>
       (genre === undefined || station.genres.includes(genre)) &&

@@ -12,7 +12,7 @@ import { useAppTheme } from '@/theme/theme';
 import { CarModeButton } from '@/views/player/car-mode-button';
 import { EmptyState } from '@/views/controls/empty-state';
 import { Screen } from '@/views/frame/screen';
-import { StationArtwork } from '@/views/stations/station-artwork';
+import { StationEmblem } from '@/views/stations/station-emblem';
 import { ContactButton } from './contact-button';
 import { DataMeter } from './data-meter';
 import { MainAction } from './main-action';
@@ -74,7 +74,7 @@ function FittedArtwork({ station }: { station: Station }): ReactNode {
       }
     >
       <View style={[StyleSheet.absoluteFill, styles.centre]}>
-        {size > 0 && <StationArtwork station={station} size={size} />}
+        {size > 0 && <StationEmblem station={station} size={size} />}
       </View>
     </View>
   );

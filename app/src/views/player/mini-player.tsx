@@ -14,7 +14,7 @@ import { IconButton } from '@/views/controls/icon-button';
 import { Marquee } from '@/views/controls/marquee';
 import { PillButton } from '@/views/controls/pill-button';
 import { RecordingMark } from '@/views/recordings/recording-mark';
-import { StationArtwork } from '@/views/stations/station-artwork';
+import { StationEmblem } from '@/views/stations/station-emblem';
 import { trackLine } from '@/views/stations/track-line';
 import { usePlaybackStatus } from './use-playback';
 import { useTransportButtons } from './use-transport-buttons';
@@ -22,7 +22,7 @@ import { useTransportButtons } from './use-transport-buttons';
 const CONTROLS_WIDTH = 5 * TOUCH_TARGET;
 
 /** Goes back to Now Playing where it lies beneath this screen, so that copies never pile up. */
-function useOpenNowPlaying(): () => void {
+function useExpandPlayer(): () => void {
   const navigation = useNavigation();
   return () => {
     const isBeneath = navigation.getState()?.routes.some(({ name }) => name === 'now-playing');
@@ -36,7 +36,7 @@ export function MiniPlayer(): ReactNode {
   const station = useStore(useServices().playback.store, (state) => state.station);
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
-  const openNowPlaying = useOpenNowPlaying();
+  const expandPlayer = useExpandPlayer();
   if (!station) return null;
 
   // On a narrow phone the five controls need the whole width, so the artwork joins the text.
@@ -45,8 +45,8 @@ export function MiniPlayer(): ReactNode {
   return (
     <View testID="mini-player" style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       {hasLargeArtwork && (
-        <Pressable accessible={false} tabIndex={-1} onPress={openNowPlaying}>
-          <StationArtwork station={station} size={88} />
+        <Pressable accessible={false} tabIndex={-1} onPress={expandPlayer}>
+          <StationEmblem station={station} size={88} />
         </Pressable>
       )}
       <View style={[styles.fill, isOneRow && styles.row]}>
@@ -70,12 +70,12 @@ function Summary({
   const { colors } = useAppTheme();
   const text = useText(playerText);
   const { status, isWaiting, isTrouble } = usePlaybackStatus();
-  const openNowPlaying = useOpenNowPlaying();
+  const expandPlayer = useExpandPlayer();
   const line = status ?? (track ? trackLine(track) : text.live);
 
   return (
     <View style={[styles.row, styles.summary]}>
-      {showsArtwork && <StationArtwork station={station} size={44} />}
+      {showsArtwork && <StationEmblem station={station} size={44} />}
       <View style={[styles.fill, styles.text]}>
         <Text testID="mini-player-station" variant="titleMedium" numberOfLines={1}>
           {station.name}
@@ -91,8 +91,8 @@ function Summary({
       {/* Over the text and not around it, which leaves the song to be read out. */}
       <Pressable
         role="button"
-        aria-label={text.openNowPlaying}
-        onPress={openNowPlaying}
+        aria-label={text.expandPlayer}
+        onPress={expandPlayer}
         style={({ pressed }) => [
           StyleSheet.absoluteFill,
           pressed && { backgroundColor: colors.surfaceContainer, opacity: 0.5 },

@@ -5,7 +5,7 @@ import type { StationList } from '@/core/radio/playback-state';
 import { useServices } from '@/core/use-services';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { StationArtwork } from './station-artwork';
+import { StationEmblem } from './station-emblem';
 import { useIsTunedIn } from '@/views/player/use-playback';
 
 const ROW_ARTWORK = 56;
@@ -37,7 +37,7 @@ export function StationButton({
   return (
     <View style={style}>
       <View style={[StyleSheet.absoluteFill, !tileSize && styles.rowArtwork]}>
-        <StationArtwork station={station} size={tileSize ?? ROW_ARTWORK} />
+        <StationEmblem station={station} size={tileSize ?? ROW_ARTWORK} />
       </View>
       <Pressable
         role="button"

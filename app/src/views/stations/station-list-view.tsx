@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { StationList } from '@/core/radio/playback-state';
 import { useServices } from '@/core/use-services';
-import { StationRow } from './station-row';
+import { StationLine } from './station-line';
 
 /** Rows that only fly past are not asked about, and a scroll costs a request a second at most. */
 const LOOK_EVERY_MS = 1000;
@@ -69,5 +69,5 @@ const idOf = ({ id }: Station): string => id;
 
 function OnAirRow({ station, list }: { station: Station; list: StationList }): ReactNode {
   const track = useStore(useServices().onAir.store, (tracks) => tracks[station.id]);
-  return <StationRow station={station} list={list} track={track} />;
+  return <StationLine station={station} list={list} track={track} />;
 }

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The generated tile, which the station's logo covers once it has loaded. */
-export const StationArtwork = memo(function StationArtwork({ station, size }: Props): ReactNode {
+export const StationEmblem = memo(function StationEmblem({ station, size }: Props): ReactNode {
   const { tile, disc } = stationColours(station.id);
   const { letters, frequency } = stationMark(station.name);
   const [loadedLogo, setLoadedLogo] = useState<string>();

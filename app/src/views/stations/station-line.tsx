@@ -23,7 +23,7 @@ interface Props {
   track?: Track;
 }
 
-export const StationRow = memo(function StationRow({ station, list, track }: Props): ReactNode {
+export const StationLine = memo(function StationLine({ station, list, track }: Props): ReactNode {
   const { titles } = useServices();
   const { colors } = useAppTheme();
   const language = useLanguage();
