@@ -1,4 +1,3 @@
-import { entitlementSchema } from '@greek-radio/domain/models/entitlement';
 import { LocalBilling } from '@/core/unlock/local-billing';
 import { Unlock } from '@/core/unlock/unlock';
 import { KeyValueStore } from '@/core/platform/storage/key-value';
@@ -20,7 +19,12 @@ test('a purchase unlocks, keeps its token in the keychain, and outlives a restar
   expect(await unlock.purchase()).toBe('purchased');
   expect(unlock.store.getState()).toMatchObject({ isUnlocked: true, isBusy: false });
   const [stored] = keychain.values();
-  expect(entitlementSchema.parse(JSON.parse(stored).value).purchaseToken).toMatch(/^local-.{36}$/);
+  expect(JSON.parse(stored).value).toEqual({
+    feature: 'voiceRecording',
+    unlocked: true,
+    purchaseToken: expect.stringMatching(/^local-.{36}$/),
+    updatedAt: expect.stringMatching(/^\d{4}-.*Z$/),
+  });
   expect(isUnlocked(await launch())).toBe(true);
 });
 

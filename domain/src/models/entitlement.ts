@@ -1,9 +1,7 @@
-import { z } from 'zod';
-
-export const entitlementSchema = z.object({
-  feature: z.enum(['voiceRecording']),
-  unlocked: z.boolean(),
-  purchaseToken: z.string(),
-  updatedAt: z.iso.datetime(),
-});
-export type Entitlement = z.infer<typeof entitlementSchema>;
+export interface Entitlement {
+  feature: 'voiceRecording';
+  unlocked: boolean;
+  purchaseToken: string;
+  /** An ISO date and time. */
+  updatedAt: string;
+}
