@@ -1,5 +1,6 @@
 import { builtinModules } from 'node:module';
 import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
@@ -21,12 +22,42 @@ const forbid = (files, group) => ({
 });
 
 const OUTSIDE_APP = [...NODE, ...workspaces('api', 'standin', 'cli')];
-const appLayer = (layer, above) =>
-  forbid(
-    [`app/src/${layer}/**`],
-    [...OUTSIDE_APP, ...above.flatMap((name) => [`@/${name}/*`, `../**/${name}/*`])],
-  );
-const features = readdirSync(new URL('app/src/features', import.meta.url));
+const foldersIn = (layer) =>
+  readdirSync(new URL(`app/src/${layer}`, import.meta.url))
+    .filter((name) => !name.startsWith('.'))
+    .map((name) => `${layer}/${name.replace(/\.ts$/, '')}`);
+
+/** The app's parts from the bottom up. A part imports only those on the lines above its own. */
+const APP_LEVELS = [
+  ['locales', 'theme'],
+  ['core/platform', 'views/controls'],
+  ['core/settings', 'core/stations', 'core/unlock', 'core/videos'],
+  ['core/radio'],
+  ['core/recordings', 'core/usage'],
+  ['core/use-services'],
+  ['views/recordings', 'views/stations'],
+  ['views/player', 'views/videos'],
+  ['views/frame'],
+  foldersIn('features'),
+  ['shell'],
+  ['app'],
+];
+const unplaced = ['core', 'views'].flatMap(foldersIn).find((p) => !APP_LEVELS.flat().includes(p));
+if (unplaced) throw new Error(`Give app/src/${unplaced} its place in APP_LEVELS.`);
+
+const appRules = APP_LEVELS.flatMap((level, height) =>
+  level.map((part) => {
+    const barred = APP_LEVELS.slice(height)
+      .flat()
+      .filter((other) => other !== part);
+    // A relative path would get round the rule, so it may not name another part.
+    const spellings = barred.flatMap((other) => [`@/${other}`, `../**/${basename(other)}`]);
+    return forbid(
+      [`app/src/${part}/**`, `app/src/${part}.ts`],
+      [...OUTSIDE_APP, ...new Set(spellings)],
+    );
+  }),
+);
 
 export default defineConfig([
   { ignores: ['**/dist', '**/.cache', '**/.expo', 'app/android', 'app/ios', 'test-results'] },
@@ -58,21 +89,5 @@ export default defineConfig([
   ),
   forbid(['api/**'], workspaces('app', 'standin', 'cli')),
   forbid(['standin/**'], workspaces('api', 'app', 'cli')),
-  appLayer('shell', ['app']),
-  appLayer('views', ['app', 'shell', 'features']),
-  ...['core', 'theme', 'locales'].map((layer) =>
-    appLayer(layer, ['app', 'shell', 'features', 'views']),
-  ),
-  ...features.map((feature) =>
-    forbid(
-      [`app/src/features/${feature}/**`],
-      [
-        ...OUTSIDE_APP,
-        '@/app/*',
-        '@/shell/*',
-        '@/features/*',
-        ...features.filter((other) => other !== feature).map((other) => `../${other}/*`),
-      ],
-    ),
-  ),
+  ...appRules,
 ]);

@@ -1,8 +1,10 @@
+import {
+  MAX_SONG_SEARCH_LENGTH,
+  MAX_STATION_ID_LENGTH,
+  MAX_STATION_IDS,
+} from '@greek-radio/domain/request-limits';
 import { HttpError } from '../http-error';
 
-const MAX_SEARCH_LENGTH = 200;
-export const MAX_IDS = 50;
-const MAX_ID_LENGTH = 100;
 const PARAMETERS = ['playing', 'ids', 'listening'] as const;
 
 export type RawStationQuery = Partial<Record<(typeof PARAMETERS)[number], string | string[]>>;
@@ -25,13 +27,16 @@ export function parseStationQuery(query: RawStationQuery): StationQuery {
 
   switch (kind) {
     case 'playing':
-      return { kind, text: bounded('"playing"', value, MAX_SEARCH_LENGTH) };
+      return { kind, text: bounded('"playing"', value, MAX_SONG_SEARCH_LENGTH) };
     case 'listening':
-      return { kind, id: bounded('"listening"', value, MAX_ID_LENGTH) };
+      return { kind, id: bounded('"listening"', value, MAX_STATION_ID_LENGTH) };
     case 'ids': {
-      const ids = value.split(',').map((id) => bounded('An id', id.trim(), MAX_ID_LENGTH));
-      if (ids.length > MAX_IDS) {
-        throw new HttpError(400, `"ids" lists ${ids.length} stations; the limit is ${MAX_IDS}.`);
+      const ids = value.split(',').map((id) => bounded('An id', id.trim(), MAX_STATION_ID_LENGTH));
+      if (ids.length > MAX_STATION_IDS) {
+        throw new HttpError(
+          400,
+          `"ids" lists ${ids.length} stations; the limit is ${MAX_STATION_IDS}.`,
+        );
       }
       return { kind, ids: [...new Set(ids)] };
     }

@@ -1,11 +1,11 @@
 import type { VideoOnAir, VideoResult } from '@greek-radio/domain/models/video';
+import { MAX_VIDEO_QUESTION_LENGTH } from '@greek-radio/domain/request-limits';
 import type { FastifyInstance } from 'fastify';
 import { HttpError } from '../http-error';
 import { toVideoResult } from './video-result';
 import type { Videos } from './videos';
 
 const SEARCH_RESULTS = 10;
-const MAX_QUERY_LENGTH = 500;
 const QUESTIONS = ['q', 'song', 'id'] as const;
 
 // The app keeps its own copy, so only a shared cache may answer without asking.
@@ -18,8 +18,8 @@ function readQuestion(query: Record<string, unknown>): [(typeof QUESTIONS)[numbe
   if (!name || others.length > 0 || typeof text !== 'string') {
     throw new HttpError(400, 'Give exactly one of q, song and id');
   }
-  if (text.length > MAX_QUERY_LENGTH) {
-    throw new HttpError(400, `${name} is longer than ${MAX_QUERY_LENGTH} characters`);
+  if (text.length > MAX_VIDEO_QUESTION_LENGTH) {
+    throw new HttpError(400, `${name} is longer than ${MAX_VIDEO_QUESTION_LENGTH} characters`);
   }
   return [name, text];
 }

@@ -1,5 +1,3 @@
-import type { CaptureResult } from '@/core/recordings/capture';
-import type { StopReason } from '@/core/recordings/limits';
 import { defineText } from './language';
 
 export const recordingsText = defineText(
@@ -22,7 +20,7 @@ export const recordingsText = defineText(
       'not-playing': 'A station can be recorded only while it plays.',
       unsupported:
         "This station's stream can't be recorded: only plain MP3 and AAC can, not HLS or Ogg.",
-    } satisfies Record<StopReason, string>,
+    },
     kinds: { broadcast: 'Broadcast', voice: 'Voice message' },
     empty: 'No recordings yet',
     emptyHint: 'While a station plays, open Now Playing and tap Record.',
@@ -89,13 +87,3 @@ export const recordingsText = defineText(
     unplayable: 'Δεν είναι δυνατή η αναπαραγωγή αυτής της εγγραφής.',
   },
 );
-
-/** Why a recording ended, and whether it was saved. */
-export function stopMessage(
-  { reason, saved }: CaptureResult,
-  text: typeof recordingsText.en,
-): string {
-  const why = text.reasons[reason];
-  if (reason === 'not-playing' || reason === 'unsupported') return why;
-  return `${why} ${saved ? text.saved : text.nothingSaved}`.trim();
-}

@@ -1,6 +1,6 @@
 // Fast Refresh would otherwise dispose of the services and go on using them.
 // @refresh reset
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ServicesContext } from '@/core/use-services';
 import { AppearanceProvider } from './appearance-provider';
@@ -10,16 +10,12 @@ import { RootStack } from './root-stack';
 
 export function AppShell(): ReactNode {
   const [{ services, dispose }] = useState(createServices);
-  const [queries] = useState(
-    // The system's network flag never blocks a request, and a failure shows at once.
-    () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } }),
-  );
   // Android unmounts the app when it is swiped away, which has to stop the sound.
   useEffect(() => dispose, [dispose]);
 
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queries}>
+      <QueryClientProvider client={services.queries}>
         <AppearanceProvider>
           <MenuProvider>
             <RootStack />

@@ -1,26 +1,36 @@
-import { AppState } from 'react-native';
-import { Catalogue } from '@/core/stations/catalogue';
-import { Favourites } from '@/core/stations/favourites';
-import { LocalBilling } from '@/core/unlock/local-billing';
-import { Unlock } from '@/core/unlock/unlock';
-import { Videos } from '@/core/videos/videos';
-import { OnAir } from '@/core/stations/on-air';
 import { Emitter } from '@/core/platform/emitter';
 import { Backend } from '@/core/platform/network/backend';
-import { createStationAccess } from '@/core/radio/create-station-access';
-import { watchNetwork } from '@/core/platform/network/watch-network';
-import { createRadio } from '@/core/radio/create-radio';
-import { rememberLastStation } from '@/core/radio/last-station';
-import { createRecordingServices } from '@/core/recordings/create-recording-services';
-import { Settings } from '@/core/settings/settings';
-import { SoundFocus } from '@/core/platform/sound-focus';
-import { Toasts } from '@/core/platform/toasts';
+import { fetchTransport } from '@/core/platform/network/fetch-transport';
+import { createQueryClient } from '@/core/platform/network/query-client';
 import type { Traffic } from '@/core/platform/network/traffic';
-import { createUsage } from '@/core/usage/create-usage';
+import { watchNetwork } from '@/core/platform/network/watch-network';
+import { SoundFocus } from '@/core/platform/sound-focus';
 import { DeviceCache } from '@/core/platform/storage/device-cache';
 import { KeyValueStore } from '@/core/platform/storage/key-value';
 import { openUserDatabase } from '@/core/platform/storage/user-database';
+import { Toasts } from '@/core/platform/toasts';
+import { createRadio } from '@/core/radio/create-radio';
+import { createStationAccess } from '@/core/radio/create-station-access';
+import { rememberLastStation } from '@/core/radio/last-station';
+import { announceRecordings } from '@/core/recordings/announce-recordings';
+import { BroadcastRecorder } from '@/core/recordings/broadcast-recorder';
+import { openAudioFolder } from '@/core/recordings/open-audio-folder';
+import { RecordingLibrary } from '@/core/recordings/recording-library';
+import { RecordingPlayer } from '@/core/recordings/recording-player';
+import { VoiceRecorder } from '@/core/recordings/voice-recorder';
+import { Settings } from '@/core/settings/settings';
+import { Catalogue } from '@/core/stations/catalogue';
+import { Favourites } from '@/core/stations/favourites';
+import { OnAir } from '@/core/stations/on-air';
+import { LocalBilling } from '@/core/unlock/local-billing';
+import { Unlock } from '@/core/unlock/unlock';
+import { followUsage } from '@/core/usage/follow-usage';
+import { MobileDataNotice } from '@/core/usage/mobile-data-notice';
+import { SessionMeter } from '@/core/usage/session-meter';
+import { UsageCounter } from '@/core/usage/usage-counter';
+import { UsageLog } from '@/core/usage/usage-log';
 import type { Services } from '@/core/use-services';
+import { Videos } from '@/core/videos/videos';
 
 interface RunningServices {
   services: Services;
@@ -29,66 +39,91 @@ interface RunningServices {
 
 /** Keep constructors cheap: all of this runs before Home is drawn. */
 export function createServices(): RunningServices {
-  const memory = new KeyValueStore('cache');
-  const cache = new DeviceCache(memory);
-  const database = openUserDatabase();
+  const now = (): number => Date.now();
   const preferences = new KeyValueStore('settings');
-  const settings = new Settings(preferences);
+  const launchValues = new KeyValueStore('cache');
+  const savedAnswers = new DeviceCache(launchValues);
+  const userDatabase = openUserDatabase();
+  const audioFolder = openAudioFolder();
+
   const backend = new Backend();
   const network = watchNetwork(backend);
-  const access = createStationAccess(backend);
-  const soundFocus = new SoundFocus();
+  const queries = createQueryClient(network);
   const traffic: Traffic = new Emitter();
+  const soundFocus = new SoundFocus();
   const toasts = new Toasts();
+  const settings = new Settings(preferences);
   const unlock = new Unlock(new LocalBilling(preferences, process.env.EXPO_PUBLIC_BILLING_OUTCOME));
 
-  const catalogue = new Catalogue(backend, cache, memory);
-  const favourites = new Favourites(database, catalogue);
-  const radio = createRadio({ backend, network, access, settings, soundFocus, traffic, memory });
-  const { playback, titles } = radio;
-  rememberLastStation(playback, catalogue, memory);
-  const usage = createUsage({ database, network, playback, settings, traffic });
-  const recording = createRecordingServices({
+  const sources = { backend, launchValues, queries, savedAnswers, traffic };
+  const catalogue = new Catalogue(sources);
+  const onAir = new OnAir(sources);
+  const videos = new Videos(sources);
+  const favourites = new Favourites(userDatabase, catalogue);
+
+  const access = createStationAccess(backend);
+  const radio = createRadio({
+    backend,
+    network,
     access,
-    database,
-    radio,
     settings,
     soundFocus,
+    traffic,
+    memory: launchValues,
+  });
+  const { playback, titles, freeLockScreen } = radio;
+
+  const recordingLibrary = new RecordingLibrary(userDatabase, audioFolder);
+  const recordingParts = { audioFolder, freeLockScreen, preferences, recordingLibrary, soundFocus };
+  const broadcastRecorder = new BroadcastRecorder({
+    access,
+    audioFolder,
+    now,
+    playback,
+    recordingLibrary,
+    titles,
+    transport: fetchTransport,
+    onBytes: (count) => traffic.emit('recording', count),
+  });
+  const recordingPlayer = new RecordingPlayer(recordingParts);
+  const voiceRecorder = new VoiceRecorder(recordingParts);
+
+  const services: Services = {
+    backend,
+    broadcastRecorder,
+    catalogue,
+    favourites,
+    mobileDataNotice: new MobileDataNotice(),
+    network,
+    onAir,
+    playback,
+    queries,
+    recordingLibrary,
+    recordingPlayer,
+    sessionMeter: new SessionMeter(),
+    settings,
+    soundFocus,
+    titles,
     toasts,
     traffic,
-  });
+    unlock,
+    usageCounter: new UsageCounter(new UsageLog(userDatabase), now),
+    videos,
+    voiceRecorder,
+  };
 
-  const freshenCatalogue = (): void => void catalogue.refreshIfStale();
-  freshenCatalogue();
-  network.store.subscribe(({ online }, before) => online && !before.online && freshenCatalogue());
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') freshenCatalogue();
-  });
+  rememberLastStation(playback, catalogue, launchValues);
+  radio.ticks.subscribe(() => broadcastRecorder.tick());
+  announceRecordings(services);
+  const stops = [catalogue.keepFresh(), followUsage(services)];
 
   return {
-    services: {
-      ...recording,
-      backend,
-      catalogue,
-      favourites,
-      network,
-      onAir: new OnAir(backend, traffic),
-      playback,
-      settings,
-      soundFocus,
-      titles,
-      toasts,
-      traffic,
-      unlock,
-      videos: new Videos(backend, cache),
-      usage,
-    },
+    services,
     dispose() {
-      appState.remove();
-      recording.voiceRecorder.stop();
-      recording.recordingPlayer.dispose();
+      voiceRecorder.stop();
+      recordingPlayer.dispose();
       radio.dispose();
-      usage.dispose();
+      for (const stop of stops) stop();
       network.dispose();
     },
   };

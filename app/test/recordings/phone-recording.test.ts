@@ -1,5 +1,5 @@
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
-import { MissingFileError } from '@/core/recordings/recordings';
+import { MissingFileError } from '@/core/recordings/recording-library';
 import { audioSystem } from '../support/fake-expo-audio';
 import { disk } from '../support/fake-file-system';
 import { microphone } from '../support/fake-recorder';
@@ -8,7 +8,7 @@ import { startServers } from '../support/servers';
 import { startServices } from '../support/start-services';
 import { installVersion1Recordings } from './version-1';
 
-const entries = (app) => app.recordings.store.getState().entries;
+const entries = (app) => app.recordingLibrary.store.getState().entries;
 const toast = (app) => app.toasts.store.getState().toast?.text;
 const reaches = (app, phase) => eventually(() => expect(app.phase()).toBe(phase));
 
@@ -18,7 +18,7 @@ async function listening() {
     env: { WATCH_MAX_KBPS: '0' },
   });
   const app = await startServices();
-  await app.recordings.recovered;
+  await app.recordingLibrary.recovered;
   app.tap('a');
   await reaches(app, 'playing');
   return { app, ...standins };
@@ -28,18 +28,20 @@ test('a recording goes on while locked, gives titles, and ends with a lock-scree
   const { app, a } = await listening();
   let counted = 0;
   app.traffic.subscribe((kind, bytes) => (counted += kind === 'recording' ? bytes : 0));
-  const ended = app.recorder.start();
+  const ended = app.broadcastRecorder.start();
   // iOS keeps its timers running, and needs one to be sure of a pause.
   lockPhone({ freezeTimers: process.env.EXPO_OS === 'android' });
   a.setTitle('Artist A - Song B');
   await eventually(() => expect(app.titles.store.getState().track?.title).toBe('Song B'));
-  await eventually(() => expect(app.recorder.store.getState().active.seconds).toBeGreaterThan(2));
+  await eventually(() =>
+    expect(app.broadcastRecorder.store.getState().active.seconds).toBeGreaterThan(2),
+  );
   audioSystem.lockScreenPause();
   await ended;
 
   expect(toast(app)).toBe('Recording stopped with the radio. Saved to Recordings.');
   const [saved] = entries(app);
-  const file = disk.read(await app.recordings.playableUri(saved));
+  const file = disk.read(await app.recordingLibrary.playableUri(saved));
   const frames = new FrameReader();
   expect(Buffer.concat(frames.push(file).map(({ bytes }) => bytes)).equals(file)).toBe(true);
   expect(Math.round(frames.seconds)).toBe(saved.durationSec);
@@ -50,7 +52,7 @@ test('a recording goes on while locked, gives titles, and ends with a lock-scree
 
 test("tapping another station saves the first one's audio alone", async () => {
   const { app } = await listening();
-  const ended = app.recorder.start();
+  const ended = app.broadcastRecorder.start();
   await eventually(() => expect(disk.recordings).toHaveLength(1));
   app.tap('b');
   await ended;
@@ -97,7 +99,7 @@ test('with no room for a named copy, the original is sent', async () => {
   const { app } = await listening();
   const [, voice] = entries(app);
   disk.isFull = true;
-  const { uri, name } = await app.recordings.fileToSend(voice);
+  const { uri, name } = await app.recordingLibrary.fileToSend(voice);
   expect([String(disk.read(uri)), name]).toEqual(['a voice', voice.filePath]);
 });
 

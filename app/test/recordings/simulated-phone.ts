@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
 import { createStore } from 'zustand';
-import { Recordings } from '@/core/recordings/recordings';
+import { RecordingLibrary } from '@/core/recordings/recording-library';
 import { BroadcastRecorder } from '@/core/recordings/broadcast-recorder';
 import { openUserDatabase } from '@/core/platform/storage/user-database';
 import { closeAfterTest } from '../support/opened';
@@ -95,10 +95,10 @@ export class SimulatedPhone {
     };
     this.playback = createStore(() => ({ phase: 'playing', station: STATION, address: {} }));
     this.titles = createStore(() => ({}));
-    this.recordings = new Recordings(Promise.resolve(database), this.folder);
+    this.recordings = new RecordingLibrary(Promise.resolve(database), this.folder);
     this.recorder = new BroadcastRecorder({
-      recordings: this.recordings,
-      folder: this.folder,
+      recordingLibrary: this.recordings,
+      audioFolder: this.folder,
       playback: { store: this.playback },
       titles: {
         store: this.titles,

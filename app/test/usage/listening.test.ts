@@ -15,8 +15,8 @@ async function start() {
   return {
     ...app,
     standins,
-    session: () => app.usage.meter.store.getState().session,
-    isNoticeShown: () => app.usage.notice.store.getState().isShown,
+    session: () => app.sessionMeter.store.getState().session,
+    isNoticeShown: () => app.mobileDataNotice.store.getState().isShown,
     async play(id) {
       app.tap(id);
       await eventually(() => expect(app.phase()).toBe('playing'));
@@ -42,7 +42,7 @@ test('a handover while locked counts as mobile, is saved with no timer, and is t
   expect(app.isNoticeShown()).toBe(true);
   await sleep(1000);
   app.playback.pause();
-  await app.usage.counter.save();
+  await app.usageCounter.save();
   expect(await app.saved('wifi')).toBe(onWifi);
 });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_STATION_ID_LENGTH } from '../request-limits';
 
 const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
 
@@ -15,7 +16,7 @@ export type StreamAddress = z.infer<typeof streamAddressSchema>;
 
 export const stationSchema = z.object({
   // A comma would split the id in `GET /stations?ids=`.
-  id: text(100).regex(/^[^,]*$/, 'must not contain a comma'),
+  id: text(MAX_STATION_ID_LENGTH).regex(/^[^,]*$/, 'must not contain a comma'),
   source: z.enum(['curated', 'world']),
   name: text(200),
   streamUrl: webAddressSchema,

@@ -1,5 +1,4 @@
 import { AppState } from 'react-native';
-import { chosenLanguage } from '@/locales/language';
 import { playerText } from '@/locales/player';
 import type { KeyValueStore } from '@/core/platform/storage/key-value';
 import { Emitter } from '@/core/platform/emitter';
@@ -80,7 +79,7 @@ export function createRadio(parts: RadioParts): Radio {
   });
 
   const showOnLockScreen = (): void => {
-    const text = playerText[chosenLanguage(settings.store.getState().language)];
+    const text = settings.text(playerText);
     const details = lockScreenDetails(
       playback.store.getState(),
       titles.store.getState().track,

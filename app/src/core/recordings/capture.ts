@@ -4,7 +4,7 @@ import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
 import { IcyReader } from '@greek-radio/domain/stream/icy-reader';
 import { openStream } from '@greek-radio/domain/stream/open-stream';
 import type { Transport } from '@greek-radio/domain/stream/transport';
-import type { Recordings, StoredRecording } from './recordings';
+import type { RecordingLibrary, StoredRecording } from './recording-library';
 import type { AudioFolder, FileWriter } from './audio-folder';
 import { FrameQueue } from './frame-queue';
 import { MAX_BROADCAST_SECONDS, MIN_FREE_BYTES, type StopReason } from './limits';
@@ -18,8 +18,8 @@ const BYTES_TO_FIND_FRAME = 64 * 1024;
 
 export interface CapturePorts {
   transport: Transport;
-  recordings: Pick<Recordings, 'begin' | 'finish'>;
-  folder: Pick<AudioFolder, 'create' | 'freeBytes'>;
+  recordingLibrary: Pick<RecordingLibrary, 'begin' | 'finish'>;
+  audioFolder: Pick<AudioFolder, 'create' | 'freeBytes'>;
   now(): number;
   onBytes(count: number): void;
 }
@@ -121,7 +121,7 @@ export class Capture {
   }
 
   private async isStorageLow(): Promise<boolean> {
-    return (await this.ports.folder.freeBytes().catch(() => Infinity)) < MIN_FREE_BYTES;
+    return (await this.ports.audioFolder.freeBytes().catch(() => Infinity)) < MIN_FREE_BYTES;
   }
 
   /** Writes wait for each other, since on a phone they can otherwise change places. */
@@ -144,17 +144,19 @@ export class Capture {
 
   private async createFile(): Promise<FileWriter> {
     const { station } = this;
-    this.recording = await this.ports.recordings.begin({
+    this.recording = await this.ports.recordingLibrary.begin({
       kind: 'broadcast',
       title: station.name,
       extension: this.frames.codec!,
       station,
     });
-    return this.ports.folder.create(this.recording.filePath);
+    return this.ports.audioFolder.create(this.recording.filePath);
   }
 
   private async save(): Promise<StoredRecording | undefined> {
     this.writer?.close();
-    return this.recording && this.ports.recordings.finish(this.recording, this.writtenSeconds);
+    return (
+      this.recording && this.ports.recordingLibrary.finish(this.recording, this.writtenSeconds)
+    );
   }
 }

@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand';
-import type { Recordings, StoredRecording } from './recordings';
+import type { RecordingLibrary, StoredRecording } from './recording-library';
 import { applyAudioMode } from '@/core/platform/audio-mode';
 import { Emitter } from '@/core/platform/emitter';
 import type { SoundFocus } from '@/core/platform/sound-focus';
@@ -13,7 +13,7 @@ interface RecordingPlayerState {
 }
 
 interface Ports {
-  recordings: Pick<Recordings, 'playableUri'>;
+  recordingLibrary: Pick<RecordingLibrary, 'playableUri'>;
   soundFocus: SoundFocus;
   /** Makes the radio let go of the lock screen, and take it again when it next plays. */
   freeLockScreen(): void;
@@ -58,7 +58,7 @@ export class RecordingPlayer {
 
   private async load(recording: StoredRecording): Promise<void> {
     const request = ++this.request;
-    const uri = await this.ports.recordings.playableUri(recording);
+    const uri = await this.ports.recordingLibrary.playableUri(recording);
     if (request !== this.request) return;
     this.ports.soundFocus.claim(this.stop);
     this.ports.freeLockScreen();

@@ -6,7 +6,7 @@ import {
 } from 'expo-audio';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
-import type { Recordings, StoredRecording } from './recordings';
+import type { RecordingLibrary, StoredRecording } from './recording-library';
 import type { AudioFolder } from './audio-folder';
 import { applyAudioMode } from '@/core/platform/audio-mode';
 import { MAX_VOICE_SECONDS } from './limits';
@@ -26,8 +26,8 @@ interface VoiceState {
 export type VoiceProblem = 'denied' | 'just-allowed' | 'too-short' | 'failed';
 
 interface Ports {
-  recordings: Pick<Recordings, 'begin' | 'finish'>;
-  folder: Pick<AudioFolder, 'adopt'>;
+  recordingLibrary: Pick<RecordingLibrary, 'begin' | 'finish'>;
+  audioFolder: Pick<AudioFolder, 'adopt'>;
   soundFocus: SoundFocus;
 }
 
@@ -51,12 +51,12 @@ export class VoiceRecorder {
       const { uri, seconds } = await this.listen();
       if (seconds < MIN_SECONDS) return 'too-short';
 
-      const { recordings, folder } = this.ports;
+      const { recordingLibrary, audioFolder } = this.ports;
       const durationSec = Math.min(MAX_VOICE_SECONDS, Math.round(seconds));
       const details = { title, station, durationSec, extension: VOICE_EXTENSION };
-      const begun = await recordings.begin({ kind: 'voice', ...details });
-      await folder.adopt(uri, begun.filePath);
-      return (await recordings.finish(begun, durationSec)) ?? 'failed';
+      const begun = await recordingLibrary.begin({ kind: 'voice', ...details });
+      await audioFolder.adopt(uri, begun.filePath);
+      return (await recordingLibrary.finish(begun, durationSec)) ?? 'failed';
     } catch {
       return 'failed';
     } finally {

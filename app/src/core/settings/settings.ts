@@ -1,5 +1,7 @@
+import type { Language } from '@greek-radio/domain/names/language';
 import { createStore } from 'zustand';
 import type { KeyValueStore } from '@/core/platform/storage/key-value';
+import { chosenLanguage } from '@/locales/language';
 
 /** Each setting's choices. The first is its default. */
 export const SETTING_CHOICES = {
@@ -21,6 +23,11 @@ export class Settings {
       return [name, [...choices].find((choice) => choice === stored) ?? choices[0]];
     });
     this.store = createStore<SettingValues>(() => Object.fromEntries(values) as SettingValues);
+  }
+
+  /** A text table in the chosen language, for code outside the screens. */
+  text<Text>(table: Record<Language, Text>): Text {
+    return table[chosenLanguage(this.store.getState().language)];
   }
 
   set<Name extends SettingName>(name: Name, value: SettingValues[Name]): void {

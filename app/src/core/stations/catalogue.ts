@@ -1,4 +1,5 @@
 import { stationSchema, type Station } from '@greek-radio/domain/models/station';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { Backend } from '@/core/platform/network/backend';
 import { isFresh, type DeviceCache } from '@/core/platform/storage/device-cache';
@@ -20,6 +21,12 @@ interface CatalogueState {
   top: readonly Station[];
 }
 
+interface Sources {
+  backend: Backend;
+  launchValues: KeyValueStore;
+  savedAnswers: DeviceCache;
+}
+
 /** The curated Greek and Cypriot stations. */
 export class Catalogue {
   readonly store = createStore<CatalogueState>(() => ({
@@ -32,17 +39,21 @@ export class Catalogue {
   private refreshing?: Promise<boolean>;
   private readonly cacheShown: Promise<void>;
 
-  constructor(
-    private readonly backend: Backend,
-    private readonly cache: DeviceCache,
-    private readonly memory: KeyValueStore,
-  ) {
+  constructor(private readonly sources: Sources) {
     // A copy of Home's stations is read at once, so that the first frame need not wait for SQLite.
-    const top = memory.read(TOP_KEY);
+    const top = sources.launchValues.read(TOP_KEY);
     if (areStoredStations(top)) this.store.setState({ top });
-    this.cacheShown = cache.read(CACHE_KEY, storedStations).then((cached) => {
+    this.cacheShown = sources.savedAnswers.read(CACHE_KEY, storedStations).then((cached) => {
       if (cached) this.show(cached.value, cached.savedAt);
     });
+  }
+
+  /** Refreshes a stale list now, on focus and on reconnection. Returns what stops that. */
+  keepFresh(): () => void {
+    const freshen = (isBack: boolean): void => void (isBack && this.refreshIfStale());
+    const stops = [focusManager.subscribe(freshen), onlineManager.subscribe(freshen)];
+    freshen(true);
+    return () => stops.forEach((stop) => stop());
   }
 
   async refreshIfStale(): Promise<void> {
@@ -60,13 +71,13 @@ export class Catalogue {
     const hasList = this.store.getState().status === 'ready';
     if (!hasList) this.store.setState({ status: 'loading' });
     try {
-      const { data } = await this.backend.get('/stations', {
+      const { data } = await this.sources.backend.get('/stations', {
         headers: { 'Cache-Control': 'no-cache' },
       });
       const stations = stationSchema.array().min(1).parse(data);
       this.show(stations, Date.now());
-      this.memory.write(TOP_KEY, this.store.getState().top);
-      await this.cache.write(CACHE_KEY, stations);
+      this.sources.launchValues.write(TOP_KEY, this.store.getState().top);
+      await this.sources.savedAnswers.write(CACHE_KEY, stations);
       return true;
     } catch {
       if (!hasList) this.store.setState({ status: 'failed' });

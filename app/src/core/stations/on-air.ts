@@ -4,14 +4,13 @@ import {
   type Track,
 } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
+import { MAX_STATION_IDS } from '@greek-radio/domain/request-limits';
 import { createStore } from 'zustand';
 import type { Backend } from '@/core/platform/network/backend';
 import type { Traffic } from '@/core/platform/network/traffic';
 import { isFresh } from '@/core/platform/storage/device-cache';
 
 const MAX_AGE_MS = 2 * 60 * 1000;
-/** The backend's limit. */
-const MAX_IDS = 50;
 
 interface SongSearch {
   stations: StationOnAir[];
@@ -25,10 +24,7 @@ export class OnAir {
   readonly store = createStore<Record<string, Track | undefined>>(() => ({}));
   private readonly askedAt = new Map<string, number>();
 
-  constructor(
-    private readonly backend: Backend,
-    private readonly traffic: Traffic,
-  ) {}
+  constructor(private readonly sources: { backend: Backend; traffic: Traffic }) {}
 
   /** Asks about the curated stations among these that were not asked about in 2 minutes. */
   async freshen(stations: readonly Station[]): Promise<void> {
@@ -36,7 +32,7 @@ export class OnAir {
       .filter(({ source }) => source === 'curated')
       .map(({ id }) => id)
       .filter((id) => !isFresh(this.askedAt.get(id) ?? 0, MAX_AGE_MS))
-      .slice(0, MAX_IDS);
+      .slice(0, MAX_STATION_IDS);
     if (ids.length === 0) return;
     for (const id of ids) this.askedAt.set(id, Date.now());
     try {
@@ -55,10 +51,10 @@ export class OnAir {
   }
 
   private async ask(params: Record<string, string>, signal?: AbortSignal): Promise<SongSearch> {
-    const { data, headers } = await this.backend.get('/stations', {
+    const { data, headers } = await this.sources.backend.get('/stations', {
       params,
       signal,
-      onBytes: (bytes) => this.traffic.emit('title', bytes),
+      onBytes: (bytes) => this.sources.traffic.emit('title', bytes),
     });
     return {
       stations: stationOnAirSchema.array().parse(data),

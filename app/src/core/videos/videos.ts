@@ -6,6 +6,7 @@ import {
   type VideoOnAir,
   type VideoResult,
 } from '@greek-radio/domain/models/video';
+import { MAX_VIDEO_QUESTION_LENGTH } from '@greek-radio/domain/request-limits';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { Backend } from '@/core/platform/network/backend';
@@ -15,8 +16,6 @@ const CHART_KEY = 'top-greece';
 const SEARCHES_KEY = 'video-searches';
 const MAX_AGE_MS = 6 * 60 * 60 * 1000;
 const SEARCHES_KEPT = 50;
-/** The backend's limit. */
-const MAX_QUESTION_LENGTH = 500;
 
 interface Search {
   key: string;
@@ -47,16 +46,15 @@ export class Videos {
   private refreshing?: Promise<void>;
   private searches?: Promise<Map<string, Search>>;
 
-  constructor(
-    private readonly backend: Backend,
-    private readonly cache: DeviceCache,
-  ) {}
+  constructor(private readonly sources: { backend: Backend; savedAnswers: DeviceCache }) {}
 
   /** Asks the backend nothing. */
   showCachedChart(): Promise<void> {
-    return (this.cachedChartShown ??= this.cache.read(CHART_KEY, parseChart).then((cached) => {
-      if (cached) this.chart.setState({ entries: cached.value, savedAt: cached.savedAt });
-    }));
+    return (this.cachedChartShown ??= this.sources.savedAnswers
+      .read(CHART_KEY, parseChart)
+      .then((cached) => {
+        if (cached) this.chart.setState({ entries: cached.value, savedAt: cached.savedAt });
+      }));
   }
 
   async refreshChartIfStale(): Promise<void> {
@@ -87,9 +85,9 @@ export class Videos {
     await this.showCachedChart();
     this.chart.setState({ download: 'running' });
     try {
-      const entries = parseChart((await this.backend.get('/videos/top-greece')).data);
+      const entries = parseChart((await this.sources.backend.get('/videos/top-greece')).data);
       this.chart.setState({ entries, savedAt: Date.now(), download: 'none' });
-      await this.cache.write(CHART_KEY, entries);
+      await this.sources.savedAnswers.write(CHART_KEY, entries);
     } catch {
       this.chart.setState({ download: 'failed' });
     }
@@ -110,7 +108,7 @@ export class Videos {
       // A song with no video is asked about again, since the operator may have added it since.
       if (kind === 'q' || videos.length > 0) searches.set(key, { key, at: Date.now(), videos });
       for (const old of [...searches.keys()].slice(0, -SEARCHES_KEPT)) searches.delete(old);
-      void this.cache.write(SEARCHES_KEY, [...searches.values()]);
+      void this.sources.savedAnswers.write(SEARCHES_KEY, [...searches.values()]);
       return videos;
     } catch (error) {
       if (known) return known.videos;
@@ -119,12 +117,12 @@ export class Videos {
   }
 
   private async readSearches(): Promise<Map<string, Search>> {
-    const cached = await this.cache.read(SEARCHES_KEY, parseSearches);
+    const cached = await this.sources.savedAnswers.read(SEARCHES_KEY, parseSearches);
     return new Map(cached?.value.map((search) => [search.key, search]));
   }
 
   private async request(name: string, text: string, signal?: AbortSignal): Promise<unknown> {
-    const params = { [name]: text.slice(0, MAX_QUESTION_LENGTH) };
-    return (await this.backend.get('/videos/search', { params, signal })).data;
+    const params = { [name]: text.slice(0, MAX_VIDEO_QUESTION_LENGTH) };
+    return (await this.sources.backend.get('/videos/search', { params, signal })).data;
   }
 }

@@ -10,7 +10,7 @@ import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/controls/icon';
 import { StationButton } from '@/views/stations/station-button';
 import { useFavourite } from '@/views/stations/use-favourite';
-import { useIsTunedIn } from '@/views/player/use-playback';
+import { useIsTunedIn } from '@/views/stations/use-is-tuned-in';
 
 interface Props {
   station: Station;

@@ -12,11 +12,11 @@ import { useAppTheme } from '@/theme/theme';
 
 /** This session's bytes and the network type. It opens Data usage. */
 export function DataMeter(): ReactNode {
-  const { usage, network } = useServices();
+  const { sessionMeter, network } = useServices();
   const { colors } = useAppTheme();
   const language = useLanguage();
   const text = useText(usageText);
-  const size = useStore(usage.meter.store, ({ session }) =>
+  const size = useStore(sessionMeter.store, ({ session }) =>
     dataSize(session?.bytes ?? 0, language),
   );
   const kind = useStore(network.store, (state) => (state.online ? state.kind : 'none'));

@@ -12,17 +12,17 @@ import { formatDuration } from '@/locales/format-duration';
 import { IconButton } from '@/views/controls/icon-button';
 
 export function RecordButton(): ReactNode {
-  const { recorder, recordings, network, toasts } = useServices();
-  const seconds = useStore(recorder.store, (state) => state.active?.seconds);
+  const { broadcastRecorder, recordingLibrary, network, toasts } = useServices();
+  const seconds = useStore(broadcastRecorder.store, (state) => state.active?.seconds);
   const { colors } = useAppTheme();
   const text = useText(recordingsText);
 
   const start = (): void => {
-    if (recordings.store.getState().status === 'failed')
+    if (recordingLibrary.store.getState().status === 'failed')
       return toasts.show({ text: text.loadFailed });
     // First, so that a refusal takes its place.
     if (network.store.getState().kind === 'cellular') toasts.show({ text: text.doublesTraffic });
-    void recorder.start();
+    void broadcastRecorder.start();
   };
 
   if (seconds === undefined) {
@@ -37,7 +37,7 @@ export function RecordButton(): ReactNode {
         label={text.stopRecording}
         color={colors.onTertiary}
         background={colors.tertiary}
-        onPress={() => recorder.stop()}
+        onPress={() => broadcastRecorder.stop()}
       />
       <Text role="timer" variant="labelLarge" style={styles.time}>
         {formatDuration(seconds)}

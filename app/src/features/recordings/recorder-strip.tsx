@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
+import { stopMessage } from '@/core/recordings/stop-message';
 import { useServices } from '@/core/use-services';
-import { recordingsText, stopMessage } from '@/locales/recordings';
+import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
@@ -14,12 +15,12 @@ import { NoticeStrip } from '@/views/controls/notice-strip';
 
 /** The recording under way, or why the last one ended by itself. */
 export function RecorderStrip(): ReactNode {
-  const { recorder } = useServices();
-  const { active, interrupted } = useStore(recorder.store);
+  const { broadcastRecorder } = useServices();
+  const { active, interrupted } = useStore(broadcastRecorder.store);
   const { colors } = useAppTheme();
   const text = useText(recordingsText);
   if (interrupted) {
-    const dismiss = (): void => recorder.dismissInterruption();
+    const dismiss = (): void => broadcastRecorder.dismissInterruption();
     return <NoticeStrip text={stopMessage(interrupted, text)} onDismiss={dismiss} />;
   }
   if (!active) return null;
@@ -40,7 +41,7 @@ export function RecorderStrip(): ReactNode {
         label={text.stopRecording}
         background={colors.tertiary}
         color={colors.onTertiary}
-        onPress={() => recorder.stop()}
+        onPress={() => broadcastRecorder.stop()}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import moreIcon from '@iconify-icons/ic/round-more-vert';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { StoredRecording } from '@/core/recordings/recordings';
+import type { StoredRecording } from '@/core/recordings/recording-library';
 import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { recordingsText } from '@/locales/recordings';
@@ -19,7 +19,7 @@ import { RenameDialog } from './rename-dialog';
 import { useMenu } from './use-menu';
 
 export function RecordingsScreen(): ReactNode {
-  const { status, entries } = useStore(useServices().recordings.store);
+  const { status, entries } = useStore(useServices().recordingLibrary.store);
   const { share, remove } = useRecordingActions();
   const showMenu = useMenu();
   const title = useText(commonText).recordings;

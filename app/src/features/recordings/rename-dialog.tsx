@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { StoredRecording } from '@/core/recordings/recordings';
+import type { StoredRecording } from '@/core/recordings/recording-library';
 import { MAX_TITLE_LENGTH } from '@/core/recordings/limits';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -13,14 +13,16 @@ interface Props {
 }
 
 export function RenameDialog({ recording, onClose }: Props): ReactNode {
-  const { recordings } = useServices();
+  const { recordingLibrary } = useServices();
   const text = useText(recordingsText);
   const [title, setTitle] = useState(recording.title);
   const [error, setError] = useState<string>();
 
   const save = (): void => {
     if (!title.trim()) return setError(text.nameMissing);
-    recordings.rename(recording.id, title.trim()).then(onClose, () => setError(text.renameFailed));
+    recordingLibrary
+      .rename(recording.id, title.trim())
+      .then(onClose, () => setError(text.renameFailed));
   };
 
   return (

@@ -10,7 +10,7 @@ import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/controls/icon';
 import { StationButton } from '@/views/stations/station-button';
-import { useIsTunedIn } from '@/views/player/use-playback';
+import { useIsTunedIn } from '@/views/stations/use-is-tuned-in';
 
 interface Props {
   result: StationOnAir;

@@ -25,7 +25,7 @@ export function DataUsageScreen(): ReactNode {
 }
 
 function Totals(): ReactNode {
-  const { usage, toasts } = useServices();
+  const { usageCounter, toasts } = useServices();
   const { colors } = useAppTheme();
   const text = useText(usageText);
   const [isAsking, setAsking] = useState(false);
@@ -35,7 +35,7 @@ function Totals(): ReactNode {
     refetch,
   } = useQuery({
     queryKey: ['usage'],
-    queryFn: () => usage.counter.totals(),
+    queryFn: () => usageCounter.totals(),
     refetchInterval: REFRESH_MS,
     gcTime: 0,
   });
@@ -45,7 +45,7 @@ function Totals(): ReactNode {
 
   const reset = async (): Promise<void> => {
     setAsking(false);
-    await usage.counter.reset().catch(() => toasts.show({ text: text.resetFailed }));
+    await usageCounter.reset().catch(() => toasts.show({ text: text.resetFailed }));
     await refetch();
   };
 

@@ -4,7 +4,7 @@ import stationIcon from '@iconify-icons/ic/round-radio';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { StoredRecording } from '@/core/recordings/recordings';
+import type { StoredRecording } from '@/core/recordings/recording-library';
 import { CAN_ATTACH, composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function ClipReview({ clip, station }: Props): ReactNode {
-  const { recordings, toasts } = useServices();
+  const { recordingLibrary, toasts } = useServices();
   const { share, remove } = useRecordingActions();
   const { colors } = useAppTheme();
   const text = useText(voiceText);
@@ -37,7 +37,7 @@ export function ClipReview({ clip, station }: Props): ReactNode {
   const send = async (subject: string, to?: string): Promise<void> => {
     setSending(true);
     try {
-      const attachment = await recordings.fileToSend(clip);
+      const attachment = await recordingLibrary.fileToSend(clip);
       const outcome = await composeMail({ to, subject, body: text.body, attachment });
       if (outcome === 'no-mail-app') setOffersShare(true);
       else if (!CAN_ATTACH) toasts.show({ text: text.attachYourself });

@@ -32,11 +32,11 @@ export function VoiceScreen(): ReactNode {
 }
 
 function VoiceMessage(): ReactNode {
-  const { voiceRecorder, recordings, playback } = useServices();
+  const { voiceRecorder, recordingLibrary, playback } = useServices();
   const text = useText(voiceText);
   const [problem, setProblem] = useState<VoiceProblem>();
   const [take, setTake] = useState<{ id: string; station?: Station }>();
-  const clip = useStore(recordings.store, ({ entries }) =>
+  const clip = useStore(recordingLibrary.store, ({ entries }) =>
     entries.find(({ id }) => id === take?.id),
   );
   // Leaving ends the message, which is saved like any other.

@@ -8,7 +8,7 @@ import { NoticeStrip } from '@/views/controls/notice-strip';
 
 /** Every screen has one, so the notice follows the listener until it is closed. */
 export function MobileDataStrip(): ReactNode {
-  const { notice } = useServices().usage;
+  const notice = useServices().mobileDataNotice;
   const isShown = useStore(notice.store, (state) => state.isShown);
   const { mobileDataNotice } = useText(usageText);
   if (!useIsFocused() || !isShown) return null;

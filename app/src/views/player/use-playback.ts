@@ -29,12 +29,3 @@ export function usePlaybackStatus(): PlaybackStatus {
     isUnavailable: phase === 'unavailable',
   };
 }
-
-/** Whether this is the station that is sounding, or about to. */
-export function useIsTunedIn(stationId: string): boolean {
-  const { playback } = useServices();
-  return useStore(
-    playback.store,
-    ({ station, phase }) => station?.id === stationId && wantsSound(phase),
-  );
-}

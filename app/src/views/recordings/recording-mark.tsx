@@ -10,7 +10,7 @@ import { Icon } from '@/views/controls/icon';
 
 /** A dot and the elapsed time, while a broadcast is being recorded. */
 export function RecordingMark(): ReactNode {
-  const seconds = useStore(useServices().recorder.store, (state) => state.active?.seconds);
+  const seconds = useStore(useServices().broadcastRecorder.store, (state) => state.active?.seconds);
   const { colors } = useAppTheme();
   if (seconds === undefined) return null;
   return (

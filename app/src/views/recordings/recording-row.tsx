@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
-import type { StoredRecording } from '@/core/recordings/recordings';
+import type { StoredRecording } from '@/core/recordings/recording-library';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';

@@ -1,4 +1,4 @@
-import { MissingFileError, type StoredRecording } from '@/core/recordings/recordings';
+import { MissingFileError, type StoredRecording } from '@/core/recordings/recording-library';
 import { shareFile } from '@/core/platform/share/share-file';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -8,7 +8,7 @@ type Action = (recording: StoredRecording) => Promise<void>;
 
 /** None rejects: each says in a toast what went wrong. */
 export function useRecordingActions(): Record<'toggle' | 'share' | 'remove', Action> {
-  const { recordings, recordingPlayer, toasts } = useServices();
+  const { recordingLibrary, recordingPlayer, toasts } = useServices();
   const text = useText(recordingsText);
   const reporting =
     (failure: string, action: Action): Action =>
@@ -20,11 +20,11 @@ export function useRecordingActions(): Record<'toggle' | 'share' | 'remove', Act
   return {
     toggle: reporting(text.unplayable, (recording) => recordingPlayer.toggle(recording)),
     share: reporting(text.shareFailed, async (recording) =>
-      shareFile(await recordings.fileToSend(recording), recording.title),
+      shareFile(await recordingLibrary.fileToSend(recording), recording.title),
     ),
     remove: reporting(text.deleteFailed, async (recording) => {
       if (recordingPlayer.store.getState().id === recording.id) recordingPlayer.stop();
-      await recordings.remove(recording);
+      await recordingLibrary.remove(recording);
     }),
   };
 }

@@ -6,7 +6,7 @@ import { useServices } from '@/core/use-services';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { StationEmblem } from './station-emblem';
-import { useIsTunedIn } from '@/views/player/use-playback';
+import { useIsTunedIn } from './use-is-tuned-in';
 
 const ROW_ARTWORK = 56;
 

@@ -14,7 +14,7 @@ import { Icon } from '@/views/controls/icon';
 import { StationButton } from './station-button';
 import { stationSummary } from './station-summary';
 import { trackLine } from './track-line';
-import { useIsTunedIn } from '@/views/player/use-playback';
+import { useIsTunedIn } from './use-is-tuned-in';
 
 interface Props {
   station: Station;

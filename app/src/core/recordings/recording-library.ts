@@ -31,7 +31,7 @@ export class MissingFileError extends Error {}
  * The rows and their files. A row is written before its file and removed after it, and its state
  * says what is left to do, so the next start can finish whatever a killed app began.
  */
-export class Recordings {
+export class RecordingLibrary {
   readonly store = createStore<RecordingsState>(() => ({ status: 'loading', entries: [] }));
   /** Settles once the list is read and what was unfinished is dealt with. */
   readonly recovered: Promise<void>;
