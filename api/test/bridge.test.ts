@@ -32,7 +32,10 @@ async function bridgeTo(t: TestContext, stations: Station[], world: Station[] = 
     const url = `${backend.url}/bridge/${path}`;
     const asPage: Transport = (to, { signal }) =>
       stationTransport(url)(to, { signal, headers: OWN_PAGE });
-    return probeStream(asPage, url, { signal: t.signal, country: 'GR' });
+    return probeStream(asPage, url, {
+      signal: t.signal,
+      station: { name: 'Stand-in', country: 'GR' },
+    });
   };
   return { ...backend, send, open, probe };
 }

@@ -13,7 +13,7 @@ const fetchTransport: Transport = async (url, init) => {
 
 export function probe(url: string): Promise<ProbeResult> {
   const signal = AbortSignal.timeout(PATIENCE_MS);
-  return probeStream(fetchTransport, url, { signal, country: 'GR' });
+  return probeStream(fetchTransport, url, { signal, station: { name: 'Stand-in', country: 'GR' } });
 }
 
 export async function until(condition: () => unknown): Promise<void> {

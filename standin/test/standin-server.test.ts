@@ -15,7 +15,11 @@ const add = (options?: StandinOptions) => server.add(`σταθμός ${added++}`
 function titlesIn(body: Uint8Array): (string | undefined)[] {
   const titles: (string | undefined)[] = [];
   const onMetadata = (track?: { rawTitle: string } | null) => titles.push(track?.rawTitle);
-  new IcyReader({ metaInterval: 16_000, country: 'GR', onMetadata }).push(body);
+  new IcyReader({
+    metaInterval: 16_000,
+    station: { name: 'Stand-in', country: 'GR' },
+    onMetadata,
+  }).push(body);
   return titles;
 }
 

@@ -42,7 +42,7 @@ export function checkCatalogue(
       const checks = stationAddresses(station).map(async ({ url, bitrateKbps: listedKbps }) => ({
         url,
         listedKbps,
-        ...(await inTurn(url, () => tryAddress(url, station.country, deadlineMs))),
+        ...(await inTurn(url, () => tryAddress(url, station, deadlineMs))),
       }));
       return { id: station.id, name: station.name, addresses: await Promise.all(checks) };
     }),
@@ -51,12 +51,12 @@ export function checkCatalogue(
 
 async function tryAddress(
   url: string,
-  country: string,
+  station: Station,
   deadlineMs: number,
 ): Promise<Pick<AddressCheck, 'found' | 'problem'>> {
   try {
     const signal = new AbortController().signal;
-    return { found: await probeAddress(url, deadlineMs, { signal, country }) };
+    return { found: await probeAddress(url, deadlineMs, { signal, station }) };
   } catch (error) {
     const { cause, message } = error as Error & { cause?: NodeJS.ErrnoException };
     if (cause?.name === 'AbortError') return { problem: `No audio within ${deadlineMs / 1000} s` };

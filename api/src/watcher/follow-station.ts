@@ -40,7 +40,7 @@ export async function followStation(
 
     const reader = new IcyReader({
       metaInterval: stream.metaInterval,
-      country: station.country,
+      station,
       onAudio(audio) {
         if (frames.seconds >= SECONDS_TO_MEASURE) return;
         frames.push(audio);

@@ -111,7 +111,7 @@ export class ProbeRota {
     allowance.spend(PROBE_BYTES);
     const result = await probeAddress(url, timing.patienceMs, {
       signal,
-      country: watched.station.country,
+      station: watched.station,
       onBytes: (count) => (bytes += count),
     }).catch(() => undefined);
     // A working station sent its burst and then live audio, whether or not all of it was read.

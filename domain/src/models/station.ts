@@ -35,6 +35,10 @@ export const stationSchema = z.object({
   producerPhone: text(40).optional(),
   stationEmail: z.email().optional(),
   region: text(100).optional(),
+  /** Other names that people search by, where no rule gives them. */
+  aliases: z.array(text(100)).max(30).optional(),
+  /** False keeps the backend from reading the station's titles. */
+  readTitles: z.boolean().optional(),
   alternateStreams: z.array(streamAddressSchema).max(10).optional(),
 });
 export type Station = z.infer<typeof stationSchema>;

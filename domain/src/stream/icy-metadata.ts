@@ -7,7 +7,11 @@ import {
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { decodeHTMLStrict } from 'entities/decode';
 import type { Track } from '../models/now-playing';
+import type { Station } from '../models/station';
 import { parseTrack } from './track';
+
+/** What reading a title needs to know of the station that sent it. */
+export type TitleSender = Pick<Station, 'name' | 'country' | 'aliases'>;
 
 const TITLE_KEY = "StreamTitle='";
 // Nothing in a title is escaped, so "';" ends it only when another key follows.
@@ -21,7 +25,10 @@ const GREEK_READ_AS_LATIN_1 = /[À-þ]{4}|(?:[ÎÏ][\u0080-\u00bf]){2}/;
 const windows1253toString = createSinglebyteDecoder('windows-1253', true);
 
 /** Reads one metadata block. Undefined: it holds no title. Null: the station reports no song. */
-export function parseIcyMetadata(block: Uint8Array, country: string): Track | null | undefined {
+export function parseIcyMetadata(
+  block: Uint8Array,
+  { country }: TitleSender,
+): Track | null | undefined {
   const titleBytes = findTitle(block);
   if (!titleBytes) return undefined;
   return parseTrack(decodeHTMLStrict(decodeTitle(titleBytes, GREEK_COUNTRIES.includes(country))));

@@ -1,13 +1,12 @@
 import type { Track } from '../models/now-playing';
-import { parseIcyMetadata } from './icy-metadata';
+import { parseIcyMetadata, type TitleSender } from './icy-metadata';
 
 const BYTES_PER_LENGTH_UNIT = 16;
 
 export interface IcyReaderOptions {
   /** Audio bytes between metadata blocks; 0 for a stream without them. */
   metaInterval: number;
-  /** The station's country, which decides the code page of a title that is not UTF-8. */
-  country: string;
+  station: TitleSender;
   /** The bytes are a view of the pushed chunk, not a copy. */
   onAudio?(bytes: Uint8Array): void;
   /** Called for every block. Undefined: an empty block, or no title in it. Null: no song. */
@@ -54,7 +53,7 @@ export class IcyReader {
     if (this.blockFilled === block.length) {
       this.block = undefined;
       this.audioLeft = this.options.metaInterval;
-      this.options.onMetadata?.(parseIcyMetadata(block, this.options.country));
+      this.options.onMetadata?.(parseIcyMetadata(block, this.options.station));
     }
     return end;
   }

@@ -1,5 +1,6 @@
 import type { Track } from '../models/now-playing';
 import { FrameReader } from './frame-reader';
+import type { TitleSender } from './icy-metadata';
 import { IcyReader } from './icy-reader';
 import { MAX_PROBE_BYTES } from './limits';
 import { openStream } from './open-stream';
@@ -16,7 +17,7 @@ export interface ProbeResult {
 }
 
 export interface ProbeOptions extends Omit<RequestOptions, 'metadata'> {
-  country: string;
+  station: TitleSender;
 }
 
 const MAX_EMPTY_BLOCKS = 3;
@@ -34,12 +35,12 @@ const AVERAGING_MS = 400;
 export async function probeStream(
   transport: Transport,
   url: string,
-  { country, ...options }: ProbeOptions,
+  { station, ...options }: ProbeOptions,
 ): Promise<ProbeResult> {
   const stream = await openStream(transport, url, { ...options, metadata: true });
   if (stream.kind === 'hls') return { format: 'hls', offersTitles: false, track: undefined };
 
-  const probe = new Probe(stream, country);
+  const probe = new Probe(stream, station);
   try {
     for await (const chunk of stream.body) {
       probe.push(chunk);
@@ -65,12 +66,12 @@ class Probe {
   private shortestFrame = Infinity;
   private longestFrame = 0;
 
-  constructor({ metaInterval, contentType }: AudioStream, country: string) {
+  constructor({ metaInterval, contentType }: AudioStream, station: TitleSender) {
     this.offersTitles = metaInterval > 0;
     this.isOgg = /ogg|opus/.test(contentType);
     this.icy = new IcyReader({
       metaInterval,
-      country,
+      station,
       onAudio: (audio) => this.measure(audio),
       onMetadata: (track) => {
         this.blocks++;

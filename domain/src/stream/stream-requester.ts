@@ -4,7 +4,6 @@ import { BYTES_TO_TELL_KIND, bodyKind } from './body-kind';
 import { BodyReader } from './body-reader';
 import { takeIcyHead, type ResponseHead } from './icy-head';
 import { MAX_HOPS, MAX_META_INTERVAL, MAX_PLAYLIST_BYTES } from './limits';
-import { linkAbort } from './link-abort';
 import { parsePlaylist, resolveWebAddress } from './playlist';
 import { asStreamError, StreamError } from './stream-error';
 import type { Transport, TransportResponse } from './transport';
@@ -16,6 +15,7 @@ export interface RequestOptions {
   signal: AbortSignal;
   /** Whether to ask for titles between the audio bytes. */
   metadata: boolean;
+  userAgent?: string;
   /** Called with the size of every chunk received, playlists included. */
   onBytes?(count: number): void;
 }
@@ -58,11 +58,11 @@ export class StreamRequester {
         `The address leads through more than ${MAX_HOPS} redirects and playlists`,
       );
     }
-    const hop = linkAbort(this.options.signal);
+    const hop = new AbortController();
     let answer: Answer | Redirect | undefined;
     try {
-      const response = await this.send(url, hop.signal);
-      answer = await this.read(response, response.url || url, hop.abort);
+      const response = await this.send(url, AbortSignal.any([this.options.signal, hop.signal]));
+      answer = await this.read(response, response.url || url, () => hop.abort());
     } finally {
       if (answer?.kind !== 'audio') hop.abort();
     }
@@ -71,7 +71,7 @@ export class StreamRequester {
 
   private async send(url: string, signal: AbortSignal): Promise<TransportResponse> {
     const headers: Record<string, string> = {
-      'User-Agent': USER_AGENT,
+      'User-Agent': this.options.userAgent ?? USER_AGENT,
       Accept: 'audio/*, */*;q=0.5',
       'Cache-Control': 'no-store',
       ...(this.options.metadata && { 'Icy-MetaData': '1' }),

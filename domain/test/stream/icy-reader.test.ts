@@ -17,7 +17,7 @@ function readAll(chunks: Uint8Array[], metaInterval: number) {
   const titles: (string | null | undefined)[] = [];
   const reader = new IcyReader({
     metaInterval,
-    country: 'GR',
+    station: { name: 'Stand-in', country: 'GR' },
     onAudio: (part) => audio.push(part),
     onMetadata: (track) => titles.push(track && track.rawTitle),
   });

@@ -21,7 +21,7 @@ async function probe(answer: FakeAnswer, onChunk?: () => void) {
   let received = 0;
   const result = await probeStream(transport, LIVE, {
     signal: new AbortController().signal,
-    country: 'GR',
+    station: { name: 'Stand-in', country: 'GR' },
     onBytes: (count) => {
       received += count;
       onChunk?.();

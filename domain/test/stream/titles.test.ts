@@ -6,14 +6,17 @@ import cases from '../cases/stream-titles.json';
 import { bytes } from './sample-bytes';
 
 const read = (title: string | Uint8Array, country = 'GR') =>
-  parseIcyMetadata(bytes("StreamTitle='", title, "';"), country);
+  parseIcyMetadata(bytes("StreamTitle='", title, "';"), { name: 'Stand-in', country });
 const halves = (title: string) => [read(title)?.artist, read(title)?.title];
 
 describe('model-labelled metadata blocks', () => {
   for (const { kind, preview, metadataHex, rawTitle, artist, title } of cases) {
     test(`${kind}: ${preview.slice(0, 60)}`, () => {
       const expected = rawTitle && { rawTitle, ...(artist && { artist, title }) };
-      assert.deepEqual(parseIcyMetadata(Buffer.from(metadataHex, 'hex'), 'GR'), expected);
+      assert.deepEqual(
+        parseIcyMetadata(Buffer.from(metadataHex, 'hex'), { name: 'Stand-in', country: 'GR' }),
+        expected,
+      );
     });
   }
 });
@@ -69,11 +72,18 @@ describe('artist and title', () => {
   });
 
   test('a block without a title is not the same as no song', () => {
-    assert.equal(parseIcyMetadata(bytes("StreamUrl='x';"), 'GR'), undefined);
+    assert.equal(
+      parseIcyMetadata(bytes("StreamUrl='x';"), { name: 'Stand-in', country: 'GR' }),
+      undefined,
+    );
   });
 
   test('a title that lost its terminator is still read', () => {
-    assert.equal(parseIcyMetadata(bytes("StreamTitle='A - B", [0, 0]), 'GR')?.title, 'B');
+    assert.equal(
+      parseIcyMetadata(bytes("StreamTitle='A - B", [0, 0]), { name: 'Stand-in', country: 'GR' })
+        ?.title,
+      'B',
+    );
   });
 });
 

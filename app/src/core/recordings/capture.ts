@@ -99,7 +99,7 @@ export class Capture {
     let received = 0;
     const icy = new IcyReader({
       metaInterval: stream.metaInterval,
-      country: this.station.country,
+      station: this.station,
       onAudio: (audio) => this.queue.add(this.frames.push(audio)),
       onMetadata: (track) => track !== undefined && onTrack(track),
     });

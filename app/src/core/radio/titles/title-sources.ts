@@ -28,7 +28,7 @@ export function createTitleSources({ backend, access, transport, traffic }: Part
     probe: (station, address, signal) =>
       probeStream(transport, access.rawUrl(station, address), {
         signal,
-        country: station.country,
+        station,
         onBytes,
       }),
 
