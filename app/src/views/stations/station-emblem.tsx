@@ -11,7 +11,7 @@ import { stationMark } from './station-mark';
 const MEANDER_FROM = 72;
 
 interface Props {
-  station: Station;
+  station: Pick<Station, 'id' | 'name' | 'logoUrl'>;
   size: number;
 }
 
