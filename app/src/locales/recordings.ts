@@ -6,7 +6,6 @@ export const recordingsText = defineText(
     record: 'Record',
     stopRecording: 'Stop recording',
     recordingNow: 'Recording',
-    doublesTraffic: 'You are on mobile data. Recording doubles the traffic.',
     saved: 'Saved to Recordings.',
     nothingSaved: 'Nothing was recorded.',
     reasons: {
@@ -48,7 +47,6 @@ export const recordingsText = defineText(
     record: 'Εγγραφή',
     stopRecording: 'Διακοπή εγγραφής',
     recordingNow: 'Γίνεται εγγραφή',
-    doublesTraffic: 'Χρησιμοποιείτε δεδομένα κινητής. Η εγγραφή διπλασιάζει την κατανάλωση.',
     saved: 'Αποθηκεύτηκε στις Εγγραφές.',
     nothingSaved: 'Δεν έγινε εγγραφή.',
     reasons: {

@@ -1,5 +1,6 @@
 import { AudioModule, RecordingPresets, type AudioRecorder } from 'expo-audio';
 import { Linking, Platform } from 'react-native';
+import { logged } from '@/core/platform/event-log';
 
 export const VOICE_EXTENSION = 'm4a';
 
@@ -12,8 +13,5 @@ export function createMicrophone(): AudioRecorder {
 
 /** False where the app can't open them. */
 export function openMicrophoneSettings(): Promise<boolean> {
-  return Linking.openSettings().then(
-    () => true,
-    () => false,
-  );
+  return Linking.openSettings().then(() => true, logged('Opening the system settings', false));
 }

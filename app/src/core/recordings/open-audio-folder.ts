@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { logFailure } from '@/core/platform/event-log';
 import type { AudioFolder } from './audio-folder';
 
 const READ_BYTES = 256 * 1024;
@@ -61,7 +62,8 @@ export function openAudioFolder(): AudioFolder {
         const copy = new File(ensure(copies(name)), shownName);
         await fileNamed(name).copy(copy);
         return { uri: copy.uri, name: shownName };
-      } catch {
+      } catch (error) {
+        logFailure('Copying a recording to send', error);
         // With no room for a copy, the original goes under its own name.
         erase(copies(name));
         return { uri: fileNamed(name).uri, name };

@@ -2,6 +2,7 @@ import type { Recording } from '@greek-radio/domain/models/recording';
 import type { Station } from '@greek-radio/domain/models/station';
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
 import { createStore } from 'zustand';
+import { logFailure, logged } from '@/core/platform/event-log';
 import type { NamedFile } from '@/core/platform/mail/mail-draft';
 import { newId } from '@/core/platform/new-id';
 import { fileNameFor } from './file-name';
@@ -44,7 +45,10 @@ export class RecordingLibrary {
     this.loaded = this.load();
     this.recovered = this.loaded.then(
       (unfinished) => this.recover(unfinished),
-      () => this.store.setState({ status: 'failed' }),
+      (error: unknown) => {
+        logFailure('Reading the recordings', error);
+        this.store.setState({ status: 'failed' });
+      },
     );
   }
 
@@ -83,7 +87,7 @@ export class RecordingLibrary {
     await this.run(
       "UPDATE recordings SET durationSec = ?, sizeBytes = ?, state = 'saved' WHERE id = ?",
       ...[durationSec, sizeBytes, saved.id],
-    ).catch(() => undefined);
+    ).catch(logged('Marking a recording as saved'));
     this.show((entries) => [...entries, saved]);
     return saved;
   }
@@ -96,7 +100,7 @@ export class RecordingLibrary {
   async remove(recording: StoredRecording): Promise<void> {
     // The mark is only for a kill, and a full disk, which may refuse it, must not block a delete.
     await this.run("UPDATE recordings SET state = 'failed' WHERE id = ?", recording.id).catch(
-      () => undefined,
+      logged('Marking a recording as deleted'),
     );
     await this.erase(recording);
     this.show((entries) => entries.filter(({ id }) => id !== recording.id));
@@ -136,8 +140,9 @@ export class RecordingLibrary {
       try {
         if (recording.state === 'failed') await this.erase(recording);
         else await this.finish(recording, await this.secondsIn(recording));
-      } catch {
+      } catch (error) {
         // It is left as it is, for the next start to try again.
+        logFailure('Recovering a recording', error);
       }
     }
   }

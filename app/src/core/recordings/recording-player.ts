@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { RecordingLibrary, StoredRecording } from './recording-library';
 import { applyAudioMode } from '@/core/platform/audio-mode';
 import { Emitter } from '@/core/platform/emitter';
+import { logFailure, logged } from '@/core/platform/event-log';
 import type { SoundFocus } from '@/core/platform/sound-focus';
 
 interface RecordingPlayerState {
@@ -76,7 +77,7 @@ export class RecordingPlayer {
   }
 
   private createPlayer(): AudioPlayer {
-    void applyAudioMode();
+    applyAudioMode().catch(logged('Setting the audio mode'));
     const player = createAudioPlayer(null, { keepAudioSessionActive: true });
     player.addListener('playbackStatusUpdate', (status) => this.follow(player, status));
     return player;
@@ -85,7 +86,10 @@ export class RecordingPlayer {
   private follow(player: AudioPlayer, { error, didJustFinish }: AudioStatus): void {
     const shown = this.store.getState();
     if (!shown.id) return;
-    if (error) this.failed.emit();
+    if (error) {
+      logFailure('Playing a recording', error);
+      this.failed.emit();
+    }
     if (error || didJustFinish) return this.stop();
     // The event may be a late one from the recording before. Until it moves, this one is starting.
     const { currentTime, isBuffering } = player.currentStatus;

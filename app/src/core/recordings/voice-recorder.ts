@@ -9,6 +9,7 @@ import { createStore } from 'zustand';
 import type { RecordingLibrary, StoredRecording } from './recording-library';
 import type { AudioFolder } from './audio-folder';
 import { applyAudioMode } from '@/core/platform/audio-mode';
+import { logFailure, logged } from '@/core/platform/event-log';
 import { MAX_VOICE_SECONDS } from './limits';
 import type { SoundFocus } from '@/core/platform/sound-focus';
 import { createMicrophone, VOICE_EXTENSION } from './microphone';
@@ -57,7 +58,8 @@ export class VoiceRecorder {
       const begun = await recordingLibrary.begin({ kind: 'voice', ...details });
       await audioFolder.adopt(uri, begun.filePath);
       return (await recordingLibrary.finish(begun, durationSec)) ?? 'failed';
-    } catch {
+    } catch (error) {
+      logFailure('Recording a voice message', error);
       return 'failed';
     } finally {
       this.store.setState({ phase: 'idle', seconds: 0 });
@@ -89,7 +91,7 @@ export class VoiceRecorder {
       microphone?.release();
       this.ports.soundFocus.release(this.stop);
       // Left on, iOS would keep playing the radio in its telephone-quality mode.
-      await applyAudioMode().catch(() => undefined);
+      await applyAudioMode().catch(logged('Leaving the recording audio mode'));
     }
   }
 

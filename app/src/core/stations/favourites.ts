@@ -1,6 +1,7 @@
 import type { Favourite } from '@greek-radio/domain/models/favourite';
 import type { Station } from '@greek-radio/domain/models/station';
 import { createStore } from 'zustand';
+import { logFailure } from '@/core/platform/event-log';
 import type { UserDatabase } from '@/core/platform/storage/user-database';
 import type { Catalogue } from './catalogue';
 
@@ -26,7 +27,10 @@ export class Favourites {
     private readonly database: UserDatabase,
     private readonly catalogue: Catalogue,
   ) {
-    this.loaded = this.load().catch(() => this.store.setState({ status: 'failed' }));
+    this.loaded = this.load().catch((error: unknown) => {
+      logFailure('Reading the favourites', error);
+      this.store.setState({ status: 'failed' });
+    });
     catalogue.store.subscribe(() => this.show(this.store.getState().entries));
   }
 
@@ -66,7 +70,11 @@ export class Favourites {
     try {
       await this.save(before, after);
     } catch (error) {
-      await this.load().catch(() => this.show(before));
+      logFailure('Saving the favourites', error);
+      await this.load().catch((readError: unknown) => {
+        logFailure('Reading the favourites again', readError);
+        this.show(before);
+      });
       throw error;
     }
   }
@@ -78,19 +86,19 @@ export class Favourites {
   ): Promise<void> {
     const database = await this.database;
     const removed = before.filter((old) => !after.some((kept) => kept.stationId === old.stationId));
-    this.saving = this.saving
-      .catch(() => undefined)
-      .then(async () => {
-        for (const { stationId } of removed) {
-          await database.runAsync('DELETE FROM favourites WHERE stationId = ?', stationId);
-        }
-        await database.runAsync(
-          `REPLACE INTO favourites
+    const write = async (): Promise<void> => {
+      for (const { stationId } of removed) {
+        await database.runAsync('DELETE FROM favourites WHERE stationId = ?', stationId);
+      }
+      await database.runAsync(
+        `REPLACE INTO favourites
            SELECT value ->> 'stationId', value ->> 'addedAt', key, value -> 'station'
            FROM json_each(?)`,
-          JSON.stringify(after),
-        );
-      });
+        JSON.stringify(after),
+      );
+    };
+    // An earlier write's failure went to its own caller.
+    this.saving = this.saving.then(write, write);
     await this.saving;
   }
 

@@ -12,7 +12,7 @@ import { formatDuration } from '@/locales/format-duration';
 import { IconButton } from '@/views/controls/icon-button';
 
 export function RecordButton(): ReactNode {
-  const { broadcastRecorder, recordingLibrary, network, toasts } = useServices();
+  const { broadcastRecorder, recordingLibrary, toasts } = useServices();
   const seconds = useStore(broadcastRecorder.store, (state) => state.active?.seconds);
   const { colors } = useAppTheme();
   const text = useText(recordingsText);
@@ -20,8 +20,6 @@ export function RecordButton(): ReactNode {
   const start = (): void => {
     if (recordingLibrary.store.getState().status === 'failed')
       return toasts.show({ text: text.loadFailed });
-    // First, so that a refusal takes its place.
-    if (network.store.getState().kind === 'cellular') toasts.show({ text: text.doublesTraffic });
     void broadcastRecorder.start();
   };
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { logFailure } from '@/core/platform/event-log';
 import type { StoredRecording } from '@/core/recordings/recording-library';
 import { MAX_TITLE_LENGTH } from '@/core/recordings/limits';
 import { useServices } from '@/core/use-services';
@@ -20,9 +21,10 @@ export function RenameDialog({ recording, onClose }: Props): ReactNode {
 
   const save = (): void => {
     if (!title.trim()) return setError(text.nameMissing);
-    recordingLibrary
-      .rename(recording.id, title.trim())
-      .then(onClose, () => setError(text.renameFailed));
+    recordingLibrary.rename(recording.id, title.trim()).then(onClose, (cause: unknown) => {
+      logFailure('Renaming a recording', cause);
+      setError(text.renameFailed);
+    });
   };
 
   return (

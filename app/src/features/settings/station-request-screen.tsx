@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
+import { logged } from '@/core/platform/event-log';
 import { composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { stationRequestText } from '@/locales/station-request';
@@ -33,7 +34,7 @@ export function StationRequestScreen(): ReactNode {
   const openDraft = handleSubmit(async (request) => {
     Keyboard.dismiss();
     const draft = requestDraft(request, text);
-    const outcome = await composeMail(draft).catch(() => undefined);
+    const outcome = await composeMail(draft).catch(logged('Opening a mail draft'));
     // The text stays, in case the draft is dropped, but leaving no longer needs a question.
     if (outcome === 'opened') return reset(request);
     const message = draft.to ? `${text.to}: ${draft.to}\n${draft.body}` : draft.body;

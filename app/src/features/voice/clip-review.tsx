@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { StoredRecording } from '@/core/recordings/recording-library';
+import { logFailure } from '@/core/platform/event-log';
 import { CAN_ATTACH, composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -41,7 +42,8 @@ export function ClipReview({ clip, station }: Props): ReactNode {
       const outcome = await composeMail({ to, subject, body: text.body, attachment });
       if (outcome === 'no-mail-app') setOffersShare(true);
       else if (!CAN_ATTACH) toasts.show({ text: text.attachYourself });
-    } catch {
+    } catch (error) {
+      logFailure('Mailing a voice message', error);
       toasts.show({ text: text.sendFailed });
     }
     setSending(false);

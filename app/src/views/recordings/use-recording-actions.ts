@@ -1,4 +1,5 @@
 import { MissingFileError, type StoredRecording } from '@/core/recordings/recording-library';
+import { logFailure } from '@/core/platform/event-log';
 import { shareFile } from '@/core/platform/share/share-file';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
@@ -11,18 +12,21 @@ export function useRecordingActions(): Record<'toggle' | 'share' | 'remove', Act
   const { recordingLibrary, recordingPlayer, toasts } = useServices();
   const text = useText(recordingsText);
   const reporting =
-    (failure: string, action: Action): Action =>
+    (doing: string, failure: string, action: Action): Action =>
     (recording) =>
-      action(recording).catch((error: unknown) =>
-        toasts.show({ text: error instanceof MissingFileError ? text.fileMissing : failure }),
-      );
+      action(recording).catch((error: unknown) => {
+        logFailure(doing, error);
+        toasts.show({ text: error instanceof MissingFileError ? text.fileMissing : failure });
+      });
 
   return {
-    toggle: reporting(text.unplayable, (recording) => recordingPlayer.toggle(recording)),
-    share: reporting(text.shareFailed, async (recording) =>
+    toggle: reporting('Opening a recording', text.unplayable, (recording) =>
+      recordingPlayer.toggle(recording),
+    ),
+    share: reporting('Sharing a recording', text.shareFailed, async (recording) =>
       shareFile(await recordingLibrary.fileToSend(recording), recording.title),
     ),
-    remove: reporting(text.deleteFailed, async (recording) => {
+    remove: reporting('Deleting a recording', text.deleteFailed, async (recording) => {
       if (recordingPlayer.store.getState().id === recording.id) recordingPlayer.stop();
       await recordingLibrary.remove(recording);
     }),
