@@ -6,7 +6,7 @@ export const videoPath = (route: 'media' | 'thumbnails', { videoId }: LibraryEnt
 
 /** What the app may know of an entry: never where its files are. */
 export function toVideoResult(video: LibraryEntry): VideoResult {
-  const { videoId, title, artist, channel, sample, thumbnail = '' } = video;
+  const { videoId, title, artist, channel = artist, sample, thumbnail = '' } = video;
   const thumbnailUrl = isWebAddress(thumbnail) ? thumbnail : videoPath('thumbnails', video);
   return { videoId, title, artist, channel, thumbnailUrl, sample };
 }

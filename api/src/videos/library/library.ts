@@ -31,7 +31,7 @@ export class Library {
     this.words = new SearchIndex(this.videos, (video) => [
       video.title,
       video.artist,
-      video.channel,
+      video.channel ?? '',
     ]);
     this.words.build();
   }
