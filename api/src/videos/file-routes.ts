@@ -1,17 +1,19 @@
-import { createHash } from 'node:crypto';
 import { basename, dirname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { HttpError } from '../http-error';
 import { isWebAddress, type LibraryEntry } from './library/library-entry';
 import { isStillInLibrary } from './library/locate-file';
-import { drawPicture } from './picture/draw-picture';
 import { PLAYER_POLICY, playerPage } from './player/player-page';
 import type { PlayerSource } from './player/player-script';
 import { videoPath } from './video-result';
 import type { Videos } from './videos';
 
 const FILE_CACHING = 'public, max-age=3600';
+/** For a video with no thumbnail. It is see-through, so that it suits both colour schemes. */
+const PLAIN_TILE =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="640" height="360" viewBox="0 0 64 36" fill="#7b8594">' +
+  '<path d="M0 0h64v36H0z" opacity=".2"/><path d="M29 13l8 5-8 5z"/></svg>';
 
 type ById = { Params: { videoId: string } };
 
@@ -68,12 +70,8 @@ export async function fileRoutes(app: FastifyInstance, { library, chart }: Video
   });
 
   app.get<ById>('/videos/thumbnails/:videoId', async ({ params }, reply) => {
-    const { videoId, thumbnail } = listed(params.videoId);
+    const { thumbnail } = listed(params.videoId);
     if (thumbnail && !isWebAddress(thumbnail)) return sendListed(reply, thumbnail);
-    const seed = createHash('sha1').update(videoId).digest().readUInt16BE();
-    return reply
-      .type('image/svg+xml')
-      .header('cache-control', FILE_CACHING)
-      .send(drawPicture(seed));
+    return reply.type('image/svg+xml').header('cache-control', FILE_CACHING).send(PLAIN_TILE);
   });
 }
