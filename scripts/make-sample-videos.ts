@@ -5,8 +5,8 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { drawPicture } from '@greek-radio/api/videos/picture/draw-picture';
 import videos from '../data/videos/videos.json';
+import { drawPicture } from './sample-videos/draw-picture';
 import { composeTune, SAMPLE_RATE } from './sample-videos/tune';
 
 const SECONDS = 12;

@@ -1,4 +1,4 @@
-import { chance } from '@greek-radio/api/videos/picture/draw-picture';
+import { chance } from './draw-picture';
 
 export const SAMPLE_RATE = 22_050;
 
