@@ -15,7 +15,7 @@ test('the catalogue is compressed on request, and every answer is conditional', 
     assert.equal(response.headers.get('content-encoding') ?? 'identity', encoding);
     assert.deepEqual(await response.json(), STATIONS);
   }
-  for (const query of ['', '?ids=s1', '?listening=s1', '?playing=song']) {
+  for (const query of ['', '?ids=s1', '?playing=song']) {
     const { headers } = await fetch(`${url}/stations${query}`, { method: 'HEAD' });
     assert.match(headers.get('cache-control') ?? '', /^public, max-age=0, s-maxage=\d+$/);
     const conditional = { headers: { 'if-none-match': headers.get('etag') ?? '' } };
@@ -27,7 +27,6 @@ test('ids are answered in order, once each, and unknown ones are left out', asyn
   const { url } = await backendFor(t, STATIONS);
   const ask = async (query: string) => (await fetch(`${url}/stations?${query}`)).json();
   assert.deepEqual(await ask('ids=s2,__proto__,s1,s2,'), [STATIONS[2], STATIONS[1]]);
-  assert.deepEqual(await ask('listening=other'), []);
   assert.deepEqual(await ask('playing=%ff%00(*'), []);
 });
 
@@ -36,7 +35,7 @@ test('an unclear or overlong query is a 400 that says why', async (t) => {
   const refusals = {
     [`playing=${'α'.repeat(201)}`]: '"playing" has 201 characters; the limit is 200.',
     [`ids=${STATIONS.map(({ id }) => id)}`]: '"ids" lists 60 stations; the limit is 50.',
-    [`listening=${'a'.repeat(101)}`]: '"listening" has 101 characters; the limit is 100.',
+    [`ids=${'a'.repeat(101)}`]: 'An id has 101 characters; the limit is 100.',
     'playing=+': '"playing" is empty.',
     'ids=a&ids=b': 'Give "ids" only once.',
     'ids=a&playing=b': 'Give either "playing" or "ids", not both.',
@@ -45,6 +44,13 @@ test('an unclear or overlong query is a 400 that says why', async (t) => {
     const response = await fetch(`${url}/stations?${query}`);
     assert.deepEqual([response.status, (await response.json()).message], [400, message]);
   }
+});
+
+test("a 1.0.0 app's poll for its station's title is a 400 that says why", async (t) => {
+  const { url } = await backendFor(t, STATIONS);
+  const response = await fetch(`${url}/stations?listening=s1`);
+  assert.equal(response.status, 400);
+  assert.match((await response.json()).message, /^"listening" is no longer served, so that/);
 });
 
 test('malformed and oversized requests are refused, and nothing is logged', async (t) => {

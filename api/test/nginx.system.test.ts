@@ -5,11 +5,11 @@ import { startNginx } from './support/nginx';
 import { eventually, standinsFor } from './support/test-backend';
 import { watching } from './support/watching';
 
-test('the documented nginx absorbs polls, answers 304, and still shows a new title', async (t) => {
-  const standin = (await standinsFor(t)).add('a', { title: 'A - First' });
+test('the documented nginx absorbs searches, answers 304, and still shows a new title', async (t) => {
+  const standin = (await standinsFor(t)).add('a', { title: 'Artist - First' });
   const nginx = await startNginx((await watching(t, [standin.station])).url);
   t.after(() => nginx.close());
-  const poll = (headers = {}) => fetch(`${nginx.url}/stations?listening=a`, { headers });
+  const poll = (headers = {}) => fetch(`${nginx.url}/stations?playing=artist`, { headers });
   const shows = (title: string) =>
     eventually(async () => (await (await poll()).text()).includes(title));
   await shows('First');
@@ -22,6 +22,6 @@ test('the documented nginx absorbs polls, answers 304, and still shows a new tit
   for (let n = 0; n < 100; n++) assert.equal((await poll(conditional)).status, 304);
   assert.ok(reachedBackend < 50);
 
-  standin.setTitle('A - Second');
+  standin.setTitle('Artist - Second');
   await shows('Second');
 });

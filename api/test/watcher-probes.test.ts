@@ -96,7 +96,7 @@ test('a title that is no longer confirmed is dropped', async (t) => {
   assert.deepEqual(await backend.ask('playing=misirlou'), []);
 });
 
-test('the budget holds under searches and listeners, and probes keep their share', async (t) => {
+test('the budget holds under searches, and ranked stations come first', async (t) => {
   const standins = await standinsFor(t);
   const all = Array.from({ length: 60 }, (_, n) => standins.add(`s${n}`));
   const top = standins.add('top', RANKED);
@@ -105,12 +105,11 @@ test('the budget holds under searches and listeners, and probes keep their share
   const backend = await watching(t, stations, { maxKbps: 4000, rankedEveryMs: 500 });
 
   await eventually(async () => {
-    await Promise.all(all.map(({ station }) => backend.ask(`listening=${station.id}`)));
     await backend.ask('playing=anything');
     return top.requests.length >= 5;
   });
   const sent = [top, ...all].flatMap(({ requests }) => requests.map((one) => one.bytesSent));
-  // Each of the two allowances starts with a second in hand, and may run one read into debt.
+  // The allowance starts with a second in hand, and may run one read into debt.
   const allowed = ((performance.now() - startedAt) / 1000 + 2) * 4000 * 125;
   assert.ok(sent.reduce((sum, bytes) => sum + bytes) <= allowed);
 });
@@ -120,7 +119,7 @@ test('with a budget of 0 nothing is contacted, and no sweep is running', async (
   const onNoStationReachable = t.mock.fn();
   const backend = await watching(t, [standin.station], { maxKbps: 0, onNoStationReachable });
   assert.equal((await backend.request('playing=song')).headers.get('x-sweep'), 'done');
-  assert.deepEqual(await backend.ask('listening=a'), [standin.station]);
+  assert.deepEqual(await backend.ask('ids=a'), [standin.station]);
   await sleep(200);
   assert.equal(standin.requests.length + onNoStationReachable.mock.callCount(), 0);
 });

@@ -1,4 +1,3 @@
-import { linkAbort } from '@greek-radio/domain/stream/link-abort';
 import {
   probeStream,
   type ProbeOptions,
@@ -12,12 +11,15 @@ export async function probeAddress(
   deadlineMs: number,
   options: ProbeOptions,
 ): Promise<ProbeResult> {
-  const { signal, abort } = linkAbort(options.signal);
-  const deadline = setTimeout(abort, deadlineMs);
+  // Not `AbortSignal.timeout`, which Node before 22.16 may collect unfired once it is combined.
+  const over = new AbortController();
+  const deadline = setTimeout(() => over.abort(), deadlineMs);
+  const signal = AbortSignal.any([options.signal, over.signal]);
   try {
     return await probeStream(stationTransport(url), url, { ...options, signal });
   } finally {
     clearTimeout(deadline);
-    abort();
+    // Node keeps a combined signal that has a listener for as long as it has not aborted.
+    over.abort();
   }
 }

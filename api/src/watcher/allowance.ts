@@ -6,11 +6,7 @@ export class Allowance {
   private balance: number;
   private refilledAt = performance.now();
 
-  /** Whatever is spent here is also spent from `parent`. */
-  constructor(
-    readonly kbps: number,
-    private readonly parent?: Allowance,
-  ) {
+  constructor(kbps: number) {
     this.bytesPerSecond = kbps * BYTES_PER_KILOBIT;
     this.balance = this.bytesPerSecond;
   }
@@ -24,7 +20,6 @@ export class Allowance {
   spend(bytes: number): void {
     this.refill();
     this.balance -= bytes;
-    this.parent?.spend(bytes);
   }
 
   private refill(): void {

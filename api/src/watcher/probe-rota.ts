@@ -28,8 +28,6 @@ export interface ProbeRotaOptions {
   timing: WatchTiming;
   allowance: Allowance;
   signal: AbortSignal;
-  /** True while a held connection supplies the station's titles. */
-  isFollowed(watched: WatchedStation): boolean;
   onNoStationReachable?(): void;
 }
 
@@ -61,12 +59,6 @@ export class ProbeRota {
     if (this.ranked.length > 0) this.warnAt = Date.now() + patienceMs;
   }
 
-  /** What probing every station on time would download. */
-  get neededKbps(): number {
-    const probesASecond = this.all.reduce((sum, { periodMs }) => sum + 1000 / periodMs, 0);
-    return (probesASecond * PROBE_BYTES) / BYTES_PER_KILOBIT;
-  }
-
   get isSweeping(): boolean {
     return this.unswept.size > 0;
   }
@@ -82,7 +74,7 @@ export class ProbeRota {
 
   tick(now: number): void {
     this.warnIfCutOff(now);
-    const { allowance, isFollowed } = this.options;
+    const { allowance } = this.options;
     if (!allowance.isInCredit) return;
 
     const due = (now < this.searchingUntil ? this.all : this.ranked)
@@ -90,17 +82,15 @@ export class ProbeRota {
       .sort((a, b) => Number(b.isRanked) - Number(a.isRanked) || a.dueAt - b.dueAt);
     const hostsProbed = new Set<string>();
     for (const turn of due) {
-      if (isFollowed(turn.watched)) this.schedule(turn, 1);
-      else if (!hostsProbed.has(turn.host)) {
-        if (!allowance.isInCredit || this.running >= MAX_PROBES_AT_ONCE) return;
-        hostsProbed.add(turn.host);
-        void this.probe(turn);
-      }
+      if (hostsProbed.has(turn.host)) continue;
+      if (!allowance.isInCredit || this.running >= MAX_PROBES_AT_ONCE) return;
+      hostsProbed.add(turn.host);
+      void this.probe(turn);
     }
   }
 
   private async probe(turn: Turn): Promise<void> {
-    const { timing, allowance, signal, isFollowed } = this.options;
+    const { timing, allowance, signal } = this.options;
     const { watched, backOff } = turn;
     const { url } = watched;
     let bytes = 0;
@@ -122,13 +112,12 @@ export class ProbeRota {
 
     if (result && turn.isRanked) this.warnAt = undefined;
     if (result?.bitrateKbps) watched.kbps = result.bitrateKbps;
-    // A probe's title is as old as the burst, so a held connection's is the newer one.
-    if (result?.track !== undefined && !isFollowed(watched)) watched.hear(result.track);
+    if (result?.track !== undefined) watched.hear(result.track);
     if (givesTitles(watched, result)) {
       backOff.succeed();
       this.schedule(turn, 1);
     } else {
-      watched.moveOnFrom(url);
+      watched.moveOn();
       this.schedule(turn, backOff.fail());
     }
   }
@@ -149,9 +138,7 @@ export class ProbeRota {
     if (this.warnAt === undefined) return;
     if (now < this.warnAt && this.ranked.some((turn) => this.unswept.has(turn))) return;
     this.warnAt = undefined;
-    if (!this.ranked.some(({ watched }) => this.options.isFollowed(watched))) {
-      this.options.onNoStationReachable?.();
-    }
+    this.options.onNoStationReachable?.();
   }
 }
 

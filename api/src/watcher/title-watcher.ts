@@ -1,15 +1,11 @@
-import { setMaxListeners } from 'node:events';
 import { matchScore, prepareQuery } from '@greek-radio/domain/matching/text-match';
-import type { NowPlaying, StationOnAir } from '@greek-radio/domain/models/now-playing';
+import type { StationOnAir } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
 import { Allowance } from './allowance';
-import { HeldConnections } from './held-connections';
 import { ProbeRota } from './probe-rota';
 import { WATCH_TIMING, type WatchTiming } from './watch-timing';
 import { WatchedStation, type HeardListener } from './watched-station';
 
-/** Probes are guaranteed what they need, up to this much of the budget. The rest is for holds. */
-const MAX_PROBE_SHARE = 0.6;
 /** The rest of the budget covers what can't be counted: headers, and bytes in flight at a hang-up. */
 const COUNTED_SHARE = 0.95;
 const UNRANKED = Number.MAX_SAFE_INTEGER;
@@ -29,7 +25,6 @@ export class TitleWatcher {
   private readonly stopped = new AbortController();
   private readonly timing: WatchTiming;
   private readonly probes: ProbeRota;
-  private readonly holds: HeldConnections;
   private ticker: NodeJS.Timeout | undefined;
 
   constructor(stations: Station[], { maxKbps, onNoStationReachable, ...options }: WatcherOptions) {
@@ -40,31 +35,17 @@ export class TitleWatcher {
     }
     this.readable = new Set([...this.byId.values()].filter(({ urls }) => maxKbps && urls.length));
 
-    const { signal } = this.stopped;
-    setMaxListeners(0, signal);
-    const allowance = new Allowance(maxKbps * COUNTED_SHARE);
     this.probes = new ProbeRota([...this.readable], {
       timing,
-      allowance,
-      signal,
-      isFollowed: (watched) => this.holds.isFollowed(watched),
+      allowance: new Allowance(maxKbps * COUNTED_SHARE),
+      signal: this.stopped.signal,
       onNoStationReachable,
-    });
-    const holdKbps =
-      allowance.kbps - Math.min(this.probes.neededKbps, allowance.kbps * MAX_PROBE_SHARE);
-    this.holds = new HeldConnections({
-      timing,
-      signal,
-      allowance: new Allowance(holdKbps, allowance),
     });
   }
 
   start(): void {
     if (this.readable.size === 0) return;
-    this.ticker = setInterval(() => {
-      this.holds.tick(Date.now());
-      this.probes.tick(Date.now());
-    }, this.timing.tickMs);
+    this.ticker = setInterval(() => this.probes.tick(Date.now()), this.timing.tickMs);
   }
 
   stop(): void {
@@ -89,7 +70,7 @@ export class TitleWatcher {
     const query = prepareQuery(text);
     const found: { score: number; watched: WatchedStation }[] = [];
     for (const watched of this.readable) {
-      const title = watched.titleWithin(this.timing.titleLifeMs, now);
+      const title = watched.titleAt(now);
       const score = title ? matchScore(query, title.words) : 0;
       if (score > 0) found.push({ score, watched });
     }
@@ -108,19 +89,9 @@ export class TitleWatcher {
     return this.lookUp([...this.byId.keys()]);
   }
 
-  /** The station with its title, if that is current. Asks for a connection to be held to it. */
-  follow(id: string): { station: Station; nowPlaying?: NowPlaying } | undefined {
-    const watched = this.byId.get(id);
-    if (!watched) return undefined;
-    const now = Date.now();
-    if (this.readable.has(watched)) this.holds.noteListener(watched, now);
-    const nowPlaying = watched.titleWithin(this.timing.currentMs, now)?.nowPlaying;
-    return { station: watched.station, nowPlaying };
-  }
-
   private withSong(watched: WatchedStation, now: number): StationOnAir {
-    const nowPlaying = watched.titleWithin(this.timing.titleLifeMs, now)?.nowPlaying;
-    return nowPlaying?.rawTitle ? { ...watched.station, nowPlaying } : watched.station;
+    const nowPlaying = watched.titleAt(now)?.nowPlaying;
+    return nowPlaying ? { ...watched.station, nowPlaying } : watched.station;
   }
 }
 

@@ -7,7 +7,6 @@ import { addressKind } from '@greek-radio/domain/stream/address-kind';
 export type HeardListener = (station: Station, track: Track, at: number) => void;
 
 export interface Title {
-  /** Its `rawTitle` is empty when the station reports no song. */
   readonly nowPlaying: NowPlaying;
   readonly words: PreparedText;
   confirmedAt: number;
@@ -40,31 +39,32 @@ export class WatchedStation {
     return this.urls[this.urlIndex] ?? this.station.streamUrl;
   }
 
-  /** A probe and a held connection may both fail on one address; that moves on only once. */
-  moveOnFrom(url: string): void {
-    if (url === this.url) this.urlIndex = (this.urlIndex + 1) % this.urls.length;
+  moveOn(): void {
+    this.urlIndex = (this.urlIndex + 1) % this.urls.length;
   }
 
   /** Takes a title just read, changed or not. Null means that the station reports no song. */
   hear(track: Track | null): void {
+    if (!track) {
+      this.title = undefined;
+      return;
+    }
     const now = Date.now();
-    const rawTitle = track?.rawTitle ?? '';
-    const known = this.titleWithin(this.titleLifeMs, now);
-    if (known?.nowPlaying.rawTitle === rawTitle) known.confirmedAt = now;
+    const known = this.titleAt(now);
+    if (known?.nowPlaying.rawTitle === track.rawTitle) known.confirmedAt = now;
     else {
       const updatedAt = new Date(now).toISOString();
       this.title = {
-        nowPlaying: { stationId: this.station.id, ...track, rawTitle, updatedAt },
-        words: prepareText(rawTitle),
+        nowPlaying: { stationId: this.station.id, ...track, updatedAt },
+        words: prepareText(track.rawTitle),
         confirmedAt: now,
       };
     }
-    if (!track) return;
     this.hasNamedASong = true;
     this.onHeard(this.station, track, now);
   }
 
-  titleWithin(ageMs: number, now: number): Title | undefined {
-    return this.title && now - this.title.confirmedAt <= ageMs ? this.title : undefined;
+  titleAt(now: number): Title | undefined {
+    return this.title && now - this.title.confirmedAt <= this.titleLifeMs ? this.title : undefined;
   }
 }

@@ -18,7 +18,7 @@ export async function startNginx(
   const configuration = (await readFile(CONFIGURATION, 'utf8'))
     .replaceAll(/\/run|\/var\/(?:log|lib)\/nginx/g, folder)
     .replace('127.0.0.1:8080', new URL(backendUrl).host)
-    .replace('listen 80 ', `listen 127.0.0.1:${port} `)
+    .replace('listen 80;', `listen 127.0.0.1:${port};`)
     .replace('http {', `http { ${temporary.join(' ')}`);
   const file = join(folder, 'nginx.conf');
   await writeFile(file, configuration);
