@@ -12,9 +12,11 @@ import { Toasts } from '@/core/platform/toasts';
 import { createRadio } from '@/core/radio/create-radio';
 import { createStationAccess } from '@/core/radio/create-station-access';
 import { rememberLastStation } from '@/core/radio/last-station';
+import { HeardSongs } from '@/core/radio/recent-songs';
 import { announceRecordings } from '@/core/recordings/announce-recordings';
 import { BroadcastRecorder } from '@/core/recordings/broadcast-recorder';
 import { openAudioFolder } from '@/core/recordings/open-audio-folder';
+import { RecordingGuard } from '@/core/recordings/recording-guard';
 import { RecordingLibrary } from '@/core/recordings/recording-library';
 import { RecordingPlayer } from '@/core/recordings/recording-player';
 import { VoiceRecorder } from '@/core/recordings/voice-recorder';
@@ -74,7 +76,6 @@ export function createServices(): RunningServices {
   const { playback, titles, freeLockScreen } = radio;
 
   const recordingLibrary = new RecordingLibrary(userDatabase, audioFolder);
-  const recordingParts = { audioFolder, freeLockScreen, preferences, recordingLibrary, soundFocus };
   const broadcastRecorder = new BroadcastRecorder({
     access,
     audioFolder,
@@ -85,6 +86,15 @@ export function createServices(): RunningServices {
     transport: fetchTransport,
     onBytes: (count) => traffic.emit('recording', count),
   });
+  const recordingGuard = new RecordingGuard(broadcastRecorder);
+  const recordingParts = {
+    audioFolder,
+    freeLockScreen,
+    preferences,
+    recordingGuard,
+    recordingLibrary,
+    soundFocus,
+  };
   const recordingPlayer = new RecordingPlayer(recordingParts);
   const voiceRecorder = new VoiceRecorder(recordingParts);
 
@@ -93,11 +103,13 @@ export function createServices(): RunningServices {
     broadcastRecorder,
     catalogue,
     favourites,
+    heardSongs: new HeardSongs({ playback, preferences, titles }),
     mobileDataNotice: new MobileDataNotice(),
     network,
     onAir,
     playback,
     queries,
+    recordingGuard,
     recordingLibrary,
     recordingPlayer,
     sessionMeter: new SessionMeter(),

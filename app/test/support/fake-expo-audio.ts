@@ -12,6 +12,7 @@ export const audioSystem = {
   mode: undefined,
   isInCall: false,
   isLocked: false,
+  fileSeconds: 2,
 
   /** The player that holds the lock screen. */
   get radio() {
@@ -54,7 +55,7 @@ export const audioSystem = {
 
   reset() {
     for (const player of this.players) player.release();
-    Object.assign(this, { mode: undefined, isInCall: false, isLocked: false });
+    Object.assign(this, { mode: undefined, isInCall: false, isLocked: false, fileSeconds: 2 });
   },
 };
 

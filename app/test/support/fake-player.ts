@@ -34,7 +34,12 @@ export class FakePlayer {
   }
 
   get duration() {
-    return this.isStream ? 0 : (this.seconds ?? 0);
+    return this.isStream || this.isUnseekable ? 0 : (this.seconds ?? 0);
+  }
+
+  /** ExoPlayer finds no length in raw AAC, and any seek in it goes to the start. */
+  get isUnseekable() {
+    return IS_ANDROID && /^file:.*\.aac$/.test(this.uri);
   }
 
   get isStream() {
@@ -88,13 +93,19 @@ export class FakePlayer {
     if (!IS_ANDROID && wasPlaying) this.startsWhenReady = true;
     if (IS_ANDROID && !source) this.awaitsFocus = false;
     if (this.isStream) void this.connect(source);
-    else if (source) Object.assign(this, { seconds: CLIP_SECONDS, isComplete: true });
+    else if (source)
+      Object.assign(this, {
+        seconds: this.uri.startsWith('file:') ? this.system.fileSeconds : CLIP_SECONDS,
+        isComplete: true,
+      });
     if (IS_ANDROID) this.emit();
   }
 
   async seekTo(seconds) {
-    this.currentTime = seconds;
+    await new Promise((resolve) => timers.setTimeout(resolve, 30));
+    this.currentTime = this.isUnseekable ? 0 : seconds;
     if (this.state === 'ended') this.state = 'ready';
+    this.emit();
   }
 
   setActiveForLockScreen(isActive, metadata, options) {
