@@ -69,3 +69,8 @@ test('an unusable file is refused with its name and the cause', async (t) => {
   await assert.rejects(loadStations('absent.json', assert.fail), /absent.json: no such file/);
   await assert.rejects(loadStations(BUNDLED_DATA, assert.fail), /it is not a file/);
 });
+
+test('a contact on a .ελ domain loads', async (t) => {
+  const listed = { ...STATION, producerEmail: 'studio@ράδιο.ελ', stationEmail: 'info@ράδιο.ελ' };
+  assert.deepEqual(await load(t, JSON.stringify([listed])), { stations: [listed], logged: [] });
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_STATION_ID_LENGTH } from '../request-limits';
+import { emailAddressSchema } from './email-address';
 
 const text = (max: number): z.ZodString => z.string().trim().min(1).max(max);
 
@@ -31,9 +32,9 @@ export const stationSchema = z.object({
   bitrateKbps: z.int().positive().optional(),
   codec: text(20).optional(),
   rank: z.int().positive().optional(),
-  producerEmail: z.email().optional(),
+  producerEmail: emailAddressSchema.optional(),
   producerPhone: text(40).optional(),
-  stationEmail: z.email().optional(),
+  stationEmail: emailAddressSchema.optional(),
   region: text(100).optional(),
   /** Other names that people search by, where no rule gives them. */
   aliases: z.array(text(100)).max(30).optional(),
