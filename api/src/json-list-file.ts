@@ -1,6 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
+import { setTimeout as letOthersRun } from 'node:timers/promises';
 import { getSystemErrorMap } from 'node:util';
 import type { z } from 'zod';
+import { inSlices } from './in-slices';
 import { parseEntry } from './list-entry';
 import { OperatorError } from './operator-error';
 
@@ -33,7 +35,7 @@ export async function readJsonList<T>(
 
   const byId = new Map<unknown, T>();
   const problems: string[] = [];
-  entries.forEach((entry, index) => {
+  await inSlices(entries.entries(), ([index, entry]) => {
     const parsed = parseEntry(schema, entry);
     if (parsed.ok && !byId.has(parsed.value[idField])) {
       byId.set(parsed.value[idField], parsed.value);
@@ -58,6 +60,7 @@ async function readArray(file: string): Promise<unknown[]> {
 
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
   if (text.trim() === '') throw new Error('it is empty');
+  await letOthersRun();
   const content = parseJson(text);
   if (!Array.isArray(content)) throw new Error('it must hold a JSON array, [ ... ]');
   if (content.length > MAX_ENTRIES) throw new Error(`it has over ${MAX_ENTRIES} entries`);
