@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ServicesContext } from '@/core/use-services';
 import { AppearanceProvider } from './appearance-provider';
 import { createServices } from './create-services';
+import { DoubleTapGuard } from './double-tap/double-tap-guard';
 import { MenuProvider } from './menu-provider';
 import { RootStack } from './root-stack';
 
@@ -16,11 +17,13 @@ export function AppShell(): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queries}>
-        <AppearanceProvider>
-          <MenuProvider>
-            <RootStack />
-          </MenuProvider>
-        </AppearanceProvider>
+        <DoubleTapGuard>
+          <AppearanceProvider>
+            <MenuProvider>
+              <RootStack />
+            </MenuProvider>
+          </AppearanceProvider>
+        </DoubleTapGuard>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppTheme } from '@/theme/theme';
 import { ToastHost } from './toast-host';
-import { useDoubleClickGuard } from './use-double-click-guard';
 
 export function RootStack(): ReactNode {
   const { colors, dark } = useAppTheme();
-  useDoubleClickGuard();
   return (
     <View style={{ flex: 1, backgroundColor: colors.surface }}>
       <StatusBar style={dark ? 'light' : 'dark'} />

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 import { useAppTheme } from '@/theme/theme';
 
@@ -26,7 +26,7 @@ function drawingOf(glyph: Glyph): JsxAST | null {
 export const Icon = memo(function Icon({ glyph, size = 24, color }: Props): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.icon}>
       <SvgAst
         ast={drawingOf(glyph)}
         override={{ width: size, height: size, color: color ?? colors.onSurfaceVariant }}
@@ -34,3 +34,6 @@ export const Icon = memo(function Icon({ glyph, size = 24, color }: Props): Reac
     </View>
   );
 });
+
+// Touches land on the control, which stays the same when its icon changes.
+const styles = StyleSheet.create({ icon: { pointerEvents: 'none' } });
