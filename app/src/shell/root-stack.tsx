@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { VideoHost } from '@/features/videos/video-host';
 import { useAppTheme } from '@/theme/theme';
 import { ToastHost } from './toast-host';
 
@@ -10,9 +11,11 @@ export function RootStack(): ReactNode {
   return (
     <View style={{ flex: 1, backgroundColor: colors.surface }}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
-      />
+      <VideoHost>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
+        />
+      </VideoHost>
       <ToastHost />
     </View>
   );
