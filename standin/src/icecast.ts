@@ -2,20 +2,34 @@ import { chmod, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Writable } from 'node:stream';
-import { loadLoop, sourceAudioDir } from './audio-library';
+import type { AudioCodec } from '@greek-radio/domain/stream/frame-header';
+import { loadLoop, sourceAudioDir, type AudioLoop } from './audio-library';
 import { LiveFeed } from './live-feed';
 import { Port } from './port';
 import { Programs } from './programs';
 
-export interface Icecast {
-  mp3Url: string;
-  aacUrl: string;
-  /** Sets both mounts' title, which is kept across a restart. */
+export interface Mount {
+  /** Its path, with no slash. */
+  name: string;
+  codec: AudioCodec;
+  loop: AudioLoop;
+  /** How far into the loop the broadcast is at the start. */
+  onAirSeconds?: number;
+}
+
+export interface IcecastServer {
+  origin: string;
+  /** Sets every mount's title, which is kept across a restart. */
   setTitle(rawTitle: string): Promise<void>;
   stop(): Promise<void>;
-  /** Starts again on the same port. Resolves once both mounts have a full burst to send. */
+  /** Starts again on the same port. Resolves once every mount has a full burst to send. */
   start(): Promise<void>;
   close(): Promise<void>;
+}
+
+export interface Icecast extends IcecastServer {
+  mp3Url: string;
+  aacUrl: string;
 }
 
 const HOST = '127.0.0.1';
@@ -24,18 +38,29 @@ const START_TIMEOUT_MS = 30_000;
 const BURST_BYTES = 65_535;
 const FEED_INTERVAL_MS = 50;
 const NOBODY = 65_534;
-const MOUNTS = [
-  { codec: 'mp3', muxer: 'mp3 -write_xing 0 -id3v2_version 0', contentType: 'audio/mpeg' },
-  { codec: 'aac', muxer: 'adts', contentType: 'audio/aac' },
-] as const;
-type Mount = (typeof MOUNTS)[number];
+const FORMATS = {
+  mp3: { muxer: 'mp3 -write_xing 0 -id3v2_version 0', contentType: 'audio/mpeg' },
+  aac: { muxer: 'adts', contentType: 'audio/aac' },
+};
 
-/** Debian's icecast2 on loopback, with ffmpeg feeding it the stand-in tunes at 128 kbps. */
+/** Icecast with the stand-in tunes at 128 kbps. */
 export async function startIcecast(): Promise<Icecast> {
+  const server = await startIcecastWith(
+    (['mp3', 'aac'] as const).map((codec) => ({
+      name: codec,
+      codec,
+      loop: loadLoop(sourceAudioDir(), codec, 128),
+    })),
+  );
+  return { ...server, mp3Url: `${server.origin}/mp3`, aacUrl: `${server.origin}/aac` };
+}
+
+/** Debian's icecast2 on loopback, with an ffmpeg feeding each mount. */
+export async function startIcecastWith(mounts: Mount[]): Promise<IcecastServer> {
   const { number: port, origin } = await Port.unused(HOST);
   const folder = await mkdtemp(join(tmpdir(), 'icecast-'));
   const configFile = join(folder, 'icecast.xml');
-  await writeFile(configFile, config(port, folder), { mode: 0o644 });
+  await writeFile(configFile, config(port, folder, mounts), { mode: 0o644 });
   await chmod(folder, 0o755);
 
   const programs = new Programs(START_TIMEOUT_MS);
@@ -52,8 +77,8 @@ export async function startIcecast(): Promise<Icecast> {
 
   async function setTitle(song: string): Promise<void> {
     title = song;
-    for (const { codec } of MOUNTS) {
-      await admin('metadata', { mount: `/${codec}`, mode: 'updinfo', charset: 'UTF-8', song });
+    for (const { name } of mounts) {
+      await admin('metadata', { mount: `/${name}`, mode: 'updinfo', charset: 'UTF-8', song });
     }
   }
 
@@ -62,8 +87,8 @@ export async function startIcecast(): Promise<Icecast> {
     const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
     programs.run('icecast2', ['-c', configFile], user);
     await programs.waitFor(() => admin('stats'));
-    for (const mount of MOUNTS) feed(programs.run('ffmpeg', feederArguments(port, mount)), mount);
-    for (const { codec } of MOUNTS) await programs.waitFor(() => readBurst(`${origin}/${codec}`));
+    for (const mount of mounts) feed(programs.run('ffmpeg', feederArguments(port, mount)), mount);
+    for (const { name } of mounts) await programs.waitFor(() => readBurst(`${origin}/${name}`));
     if (title !== undefined) await setTitle(title);
   }
 
@@ -79,7 +104,7 @@ export async function startIcecast(): Promise<Icecast> {
     throw error;
   }
   const stop = (): Promise<void> => programs.stop();
-  return { mp3Url: `${origin}/mp3`, aacUrl: `${origin}/aac`, setTitle, stop, start, close };
+  return { origin, setTitle, stop, start, close };
 }
 
 async function readBurst(url: string): Promise<void> {
@@ -93,14 +118,14 @@ async function readBurst(url: string): Promise<void> {
 }
 
 /** Paced here, not by ffmpeg's `-re`, which would take four seconds to fill Icecast's burst. */
-function feed(input: Writable, { codec }: Mount): void {
-  const loop = loadLoop(sourceAudioDir(), codec, 128);
-  const live = new LiveFeed({ loop, burstBytes: 2 * BURST_BYTES });
+function feed(input: Writable, { loop, onAirSeconds }: Mount): void {
+  const live = new LiveFeed({ loop, onAirSeconds, burstBytes: 2 * BURST_BYTES });
   const timer = setInterval(() => input.write(live.take()), FEED_INTERVAL_MS);
   input.once('close', () => clearInterval(timer));
 }
 
-function feederArguments(port: number, { codec, muxer, contentType }: Mount): string[] {
+function feederArguments(port: number, { name, codec }: Mount): string[] {
+  const { muxer, contentType } = FORMATS[codec];
   return [
     ...['-loglevel', 'error', '-probesize', '4096', '-f', codec, '-i', '-'],
     ...[
@@ -113,13 +138,13 @@ function feederArguments(port: number, { codec, muxer, contentType }: Mount): st
       '-f',
       ...muxer.split(' '),
     ],
-    `icecast://source:${PASSWORD}@${HOST}:${port}/${codec}`,
+    `icecast://source:${PASSWORD}@${HOST}:${port}/${name}`,
   ];
 }
 
-function config(port: number, folder: string): string {
-  const mounts = MOUNTS.map(
-    ({ codec }) => `<mount><mount-name>/${codec}</mount-name><charset>UTF-8</charset></mount>`,
+function config(port: number, folder: string, mounts: Mount[]): string {
+  const entries = mounts.map(
+    ({ name }) => `<mount><mount-name>/${name}</mount-name><charset>UTF-8</charset></mount>`,
   );
   return `<icecast>
   <hostname>${HOST}</hostname>
@@ -129,7 +154,7 @@ function config(port: number, folder: string): string {
     <source-password>${PASSWORD}</source-password>
     <admin-user>admin</admin-user><admin-password>${PASSWORD}</admin-password>
   </authentication>
-  ${mounts.join('\n  ')}
+  ${entries.join('\n  ')}
   <paths><logdir>${folder}</logdir><webroot>${folder}</webroot><adminroot>${folder}</adminroot></paths>
   <logging><accesslog>-</accesslog><errorlog>-</errorlog><loglevel>1</loglevel></logging>
 </icecast>`;
