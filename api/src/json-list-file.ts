@@ -6,8 +6,8 @@ import { inSlices } from './in-slices';
 import { parseEntry } from './list-entry';
 import { OperatorError } from './operator-error';
 
-const MAX_FILE_BYTES = 20_000_000;
-const MAX_ENTRIES = 20_000;
+export const MAX_FILE_BYTES = 20_000_000;
+export const MAX_ENTRIES = 20_000;
 const MAX_PROBLEMS_NAMED = 100;
 
 export interface JsonListFormat<T> {
@@ -27,11 +27,7 @@ export async function readJsonList<T>(
   { what, schema, idField }: JsonListFormat<T>,
   log: (line: string) => void,
 ): Promise<T[]> {
-  const unusable = (cause: string): OperatorError =>
-    new OperatorError(`Cannot read the ${what} ${file}: ${cause}.`);
-  const entries = await readArray(file).catch((error: Error) => {
-    throw unusable(describe(error));
-  });
+  const entries = await readJsonArray(file, what);
 
   const byId = new Map<unknown, T>();
   const problems: string[] = [];
@@ -45,12 +41,25 @@ export async function readJsonList<T>(
     problems.push(`entry ${index + 1}${nameOf(entry, idField)}: ${problem}`);
   });
 
-  if (byId.size === 0 && problems.length > 0) throw unusable(`no entry is valid; ${problems[0]}`);
+  if (byId.size === 0 && problems.length > 0) {
+    throw unusable(file, what, `no entry is valid; ${problems[0]}`);
+  }
   for (const problem of problems.slice(0, MAX_PROBLEMS_NAMED)) log(`${file}: skipped ${problem}`);
   if (problems.length > MAX_PROBLEMS_NAMED) {
     log(`${file}: skipped ${problems.length - MAX_PROBLEMS_NAMED} more entries`);
   }
   return [...byId.values()];
+}
+
+/** The entries as they are written. A file that cannot be used at all is an OperatorError. */
+export function readJsonArray(file: string, what: string): Promise<unknown[]> {
+  return readArray(file).catch((error: Error) => {
+    throw unusable(file, what, describeFileError(error));
+  });
+}
+
+function unusable(file: string, what: string, cause: string): OperatorError {
+  return new OperatorError(`Cannot read the ${what} ${file}: ${cause}.`);
 }
 
 async function readArray(file: string): Promise<unknown[]> {
@@ -82,7 +91,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function describe(error: NodeJS.ErrnoException): string {
+export function describeFileError(error: NodeJS.ErrnoException): string {
   if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') return 'save it as UTF-8';
   return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
 }
