@@ -2,9 +2,10 @@ import {
   createSinglebyteDecoder,
   latin1fromString,
   latin1toString,
+  windows1252fromString,
   windows1252toString,
 } from '@exodus/bytes/single-byte.js';
-import { utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { decodeHTMLStrict } from 'entities/decode';
 import type { Track } from '../models/now-playing';
 import type { Station } from '../models/station';
@@ -14,56 +15,124 @@ import { parseTrack } from './track';
 export type TitleSender = Pick<Station, 'name' | 'country' | 'aliases'>;
 
 const TITLE_KEY = "StreamTitle='";
-// Nothing in a title is escaped, so "';" ends it only when another key follows.
+// Nothing in a title is escaped, so "';" surely ends it only when another key follows.
 const END_BEFORE_NEXT_KEY = /';[\w-]+=/;
+// A title written over a longer one keeps that one's tail. Before a space, though, "';" may belong
+// to a list of artists, a quotation or a shortened word: "Keb' Mo'; ", "'Eroica'; ", "απ'; ".
+const END_BEFORE_STALE_TAIL = /';(?:(?=\S)|(?<= - [^']*';)(?<!(?:in|[πτμσθλρΠΤΜΘΛΡ])';))/;
+const PERCENT_ENCODED = /%(?<!\d%)[23][\da-f]|(?:%[89a-f][\da-f]){2}/i;
 
-const GREEK_COUNTRIES = ['GR', 'CY'];
-const BEYOND_LATIN_1 = /[^\u0000-\u00ff]/;
-// No language written in Latin-1 has such runs: "ÔÏËÇÓ" is Windows-1253 and "Î¤Î¿" is UTF-8.
-const GREEK_READ_AS_LATIN_1 = /[À-þ]{4}|(?:[ÎÏ][\u0080-\u00bf]){2}/;
+/** Every other country has Windows-1252. */
+const CODE_PAGES = [
+  { name: 'windows-1253', isLatin: false, countries: 'GR CY' },
+  { name: 'windows-1251', isLatin: false, countries: 'BG BY KG KZ MK RU UA' },
+  { name: 'windows-1255', isLatin: false, countries: 'IL' },
+  { name: 'windows-1256', isLatin: false, countries: 'AE BH DZ EG IQ IR JO KW LB LY MA SA SY TN' },
+  { name: 'windows-874', isLatin: false, countries: 'TH' },
+  { name: 'windows-1250', isLatin: true, countries: 'AL BA CZ HR HU MD ME PL RO RS SI SK' },
+  { name: 'windows-1254', isLatin: true, countries: 'AZ TR' },
+  { name: 'windows-1257', isLatin: true, countries: 'EE LT LV' },
+];
+type CodePage = (typeof CODE_PAGES)[number];
 
-const windows1253toString = createSinglebyteDecoder('windows-1253', true);
+const BEYOND_ASCII = /[^\0-\x7f]/;
+/** Characters that a code page's bytes hardly ever form by chance when they are read as UTF-8. */
+const SOUND_UTF_8 = /[À-ſΆ-џא-תء-ي\u0900-\ud7ff]/g;
+/** What "à", "è" and "é" would become. */
+const NO_GREEK_WORD = /(?:^| )[ΐΰΘθΙι](?: |$)/;
+
+// The rest describe bytes as Windows-1252 shows them.
+const WESTERN_EXTRAS = /[€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/g;
+/** UTF-8's own mark for a lost letter, or the start of a letter that ends a Latin title. */
+const LOST_LETTER = /ï¿½|(?:[Â-Ñ](?<=[a-z].)|Î|â\x80)$/g;
+const MISREAD_UTF_8 = /[ÂÃÄÅÎÏÐÑ×ØÙ][\x80-\xbf]|[à-ï][\x80-\xbf]{2}/;
+/** "Déjà" or "Édith", but not "Ìelisses", which was begun on a Greek keyboard. */
+const WESTERN_WORD = /[A-Za-z]'?[´À-ÿ]|[¡¿ÀÄÇÈÉÖØÜß-ÿ][A-Za-z]/;
+/** Latin letters that are not typed in a Greek word for their looks, as those of "BIÓÓH" are. */
+const PLAINLY_LATIN = /[a-np-uw-zCDFGJLQRSUVW]/;
+/** ISO-8859-7 has Ά where Windows-1253 has ¶, and the apostrophe where that has Ά. */
+const ISO_GREEK = /[¡¶]|[a-zÜ-þ]¢|(?:^| )[Á-Ù]¢(?![Á-Ù])/;
 
 /** Reads one metadata block. Undefined: it holds no title. Null: the station reports no song. */
 export function parseIcyMetadata(
   block: Uint8Array,
-  { country }: TitleSender,
+  station: TitleSender,
 ): Track | null | undefined {
-  const titleBytes = findTitle(block);
-  if (!titleBytes) return undefined;
-  return parseTrack(decodeHTMLStrict(decodeTitle(titleBytes, GREEK_COUNTRIES.includes(country))));
+  const sent = findTitle(latin1toString(block));
+  if (sent === undefined) return undefined;
+  const page = CODE_PAGES.find(({ countries }) => countries.includes(station.country));
+  const [text = ''] = decode(withoutUrlEncoding(sent), page).split(END_BEFORE_STALE_TAIL, 1);
+  return parseTrack(decodeHTMLStrict(text), station);
 }
 
-function findTitle(block: Uint8Array): Uint8Array | undefined {
-  const text = latin1toString(block);
-  const keyAt = text.indexOf(TITLE_KEY);
+// From here on, `bytes` is a string of one character for each byte.
+function findTitle(bytes: string): string | undefined {
+  const keyAt = bytes.indexOf(TITLE_KEY);
   if (keyAt < 0) return undefined;
-  const start = keyAt + TITLE_KEY.length;
-  const paddingAt = text.indexOf('\0', start);
-  const rest = paddingAt < 0 ? text.slice(start) : text.slice(start, paddingAt);
-  return block.subarray(start, start + titleLength(rest));
-}
-
-function titleLength(rest: string): number {
+  const [rest = ''] = bytes.slice(keyAt + TITLE_KEY.length).split('\0', 1);
   const beforeNextKey = rest.search(END_BEFORE_NEXT_KEY);
-  if (beforeNextKey >= 0) return beforeNextKey;
-  const lastEnd = rest.lastIndexOf("';");
-  if (lastEnd >= 0) return lastEnd;
-  return rest.endsWith("'") ? rest.length - 1 : rest.length;
+  const end = beforeNextKey >= 0 ? beforeNextKey : rest.lastIndexOf("';");
+  return end >= 0 ? rest.slice(0, end) : rest.replace(/'$/, '');
 }
 
-function decodeTitle(bytes: Uint8Array, isGreek: boolean): string {
-  const text = decodeUndeclared(bytes, isGreek);
-  // Icecast takes a source's bytes for Latin-1 unless told otherwise, and sends that on as UTF-8.
-  const wasMisread = isGreek && !BEYOND_LATIN_1.test(text) && GREEK_READ_AS_LATIN_1.test(text);
-  return wasMisread ? decodeUndeclared(latin1fromString(text), isGreek) : text;
+function withoutUrlEncoding(bytes: string): string {
+  if (!PERCENT_ENCODED.test(bytes) && !bytes.includes('+-+')) return bytes;
+  const spaced = / |%20/.test(bytes) ? bytes : bytes.replaceAll('+', ' ');
+  return spaced.replace(/%[\da-f]{2}/gi, (code) =>
+    String.fromCharCode(parseInt(code.slice(1), 16)),
+  );
 }
 
-/** ICY declares no character set: UTF-8 if the bytes are valid as such, else the local code page. */
-function decodeUndeclared(bytes: Uint8Array, isGreek: boolean): string {
-  try {
-    return utf8toString(bytes);
-  } catch {
-    return isGreek ? windows1253toString(bytes) : windows1252toString(bytes);
-  }
+/** ICY declares no character set: UTF-8 if the bytes mostly are, otherwise the country's. */
+function decode(bytes: string, page?: CodePage): string {
+  if (!BEYOND_ASCII.test(bytes)) return bytes;
+  const text = fromUtf8(bytes);
+  if (text === undefined) return fromCodePage(bytes, page);
+
+  // Icecast takes a source's bytes for Western ones unless told otherwise, and sends that as UTF-8.
+  const source = text.replace(WESTERN_EXTRAS, (sign) =>
+    latin1toString(windows1252fromString(sign)),
+  );
+  if (/[^\0-\xff]/.test(source)) return text;
+  const mended = MISREAD_UTF_8.test(source) ? fromUtf8(source) : undefined;
+  return (
+    mended ?? (page?.isLatin === false && hasLocalWords(source) ? fromCodePage(source, page) : text)
+  );
+}
+
+/** Drops cut and stray bytes. Undefined when they outnumber the sound letters. */
+function fromUtf8(bytes: string): string | undefined {
+  const pieces = utf8toStringLoose(latin1fromString(bytes.replace(LOST_LETTER, ''))).split(
+    '\ufffd',
+  );
+  const text = pieces.join('');
+  const strays = pieces.length - 1;
+  return strays === 0 || strays <= (text.match(SOUND_UTF_8)?.length ?? 0) ? text : undefined;
+}
+
+/** A station with an alphabet of its own still plays "Beyoncé", so each word is judged. */
+function fromCodePage(bytes: string, page?: CodePage): string {
+  const array = latin1fromString(bytes);
+  const western = windows1252toString(array);
+  if (!page) return western;
+  const isIso = page.name === 'windows-1253' && ISO_GREEK.test(bytes);
+  const local = createSinglebyteDecoder(isIso ? 'iso-8859-7' : page.name, true)(array);
+  if (page.isLatin) return local;
+
+  if (!hasLocalWords(bytes))
+    return WESTERN_WORD.test(bytes) || NO_GREEK_WORD.test(local) ? western : local;
+  return western.replace(/\S+/g, (word, at: number) => {
+    const isWestern = PLAINLY_LATIN.test(word) && WESTERN_WORD.test(word) && !isLocalWord(word);
+    return isWestern ? word : local.slice(at, at + word.length);
+  });
+}
+
+/** "ÔÏËÇÓ" or "ãéá", but not "coração". */
+function isLocalWord(word: string): boolean {
+  return (PLAINLY_LATIN.test(word) ? /[¸-ÿ]{4}/ : /[¢¶¸-ÿ][À-ÿ]/).test(word);
+}
+
+/** Two letters could be "Þú" or "Üç". */
+function hasLocalWords(bytes: string): boolean {
+  return bytes.split(' ').filter(isLocalWord).join('').length > 2;
 }

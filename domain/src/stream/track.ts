@@ -1,41 +1,68 @@
 import type { Track } from '../models/now-playing';
+import {
+  isFiller,
+  isMachineText,
+  withoutEmptyFields,
+  withoutUnknowns,
+} from '../titles/placeholders';
+import { withoutPlayoutNoise } from '../titles/playout-noise';
+import { isSlogan, withoutStation, type NamedStation } from '../titles/station-name';
+import { withoutTrackNumbers } from '../titles/track-number';
+import { withoutWebAddresses } from '../titles/web-address';
+import { fileNameIn, withoutAttributes, withoutMarkup } from '../titles/wrappers';
 
 const SEPARATOR = ' - ';
-const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ufffd]+/g;
-const NO_SONG = /^(?:[\s\-–—]*|ad[_-]?break[\w-]*|adw_\w+|adcontext.*)$/i;
+/** An empty field in the station's template leaves a dash at either end, or two in a row. */
+const FIELD_EDGE = /(?:^| )-(?= |$)/;
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u202a-\u202e\ufeff\ufffd]/g;
+const LINE_BREAK = /[\r\n]+/;
+const MOST_LINES = 8;
 
-// Some playout systems put the station's name first: "Radio X - Now On Air:Artist - Title".
-const PLAYOUT_PREFIX =
-  /^(?:(?:.* - )?now (?:on air|playing)|on air|playing|ako[uy]te|ακο[υύ]τε|παίζει τώρα|τώρα παίζει) ?: */i;
-
-// Playout tags are a few random letters and digits, such as "[a1R]".
-const SHORT_TAG = /\s*\[([a-z\d]{2,4})\]$/i;
-const MEANINGFUL_TAG = /^(?:mix|rmx|dub|vip|ost|ver|ext|raw|new|old|dj|ep|lp|tv|uk|usa?|i+|\d+)$/i;
-const FOUR_LETTER_WORD = /^(?:[A-Za-z][a-z]{3}|[A-Z]{4})$/;
-
-/** Splits a station's title on the first " - ". Null means that the station reports no song. */
-export function parseTrack(sentTitle: string): Track | null {
-  const rawTitle = sentTitle.replace(CONTROL_CHARACTERS, ' ').trim();
-  const song = withoutPlayoutTag(rawTitle.replace(PLAYOUT_PREFIX, ''));
-  if (NO_SONG.test(song)) return null;
-
-  const separatorAt = song.indexOf(SEPARATOR);
-  if (separatorAt < 0) return { rawTitle };
-  const artist = withoutEmptyFields(song.slice(0, separatorAt));
-  const title = withoutEmptyFields(song.slice(separatorAt + SEPARATOR.length));
-  return artist && title ? { artist, title, rawTitle } : { rawTitle };
+/**
+ * Takes the noise off a station's title, and splits what is left on the first " - ". The result is
+ * a song, plain text (`rawTitle` alone), or null for nothing.
+ */
+export function parseTrack(sentTitle: string, station?: NamedStation): Track | null {
+  const lines = splitLines(withoutMarkup(sentTitle.replace(INVISIBLE, '')));
+  const tracks = lines.flatMap((line) => parseLine(line, station) ?? []);
+  if (tracks.length < 2) return tracks[0] ?? null;
+  const texts = new Set(tracks.map(({ rawTitle }) => rawTitle));
+  return tracks.find(({ artist }) => artist) ?? { rawTitle: [...texts].join(' · ') };
 }
 
-function withoutPlayoutTag(text: string): string {
-  const match = text.endsWith(']') ? SHORT_TAG.exec(text) : null;
-  if (!match?.[1] || MEANINGFUL_TAG.test(match[1]) || FOUR_LETTER_WORD.test(match[1])) return text;
-  return text.slice(0, match.index);
+/** A break beside the separator only wraps one line. */
+function splitLines(text: string): string[] {
+  const lines = text
+    .split(LINE_BREAK, MOST_LINES)
+    .map((line) => line.replace(/\s{2,}|[^\S ]/g, ' ').trim());
+  return lines.length === 1 ? lines : lines.join('\n').replace(/\s-\s/g, SEPARATOR).split('\n');
 }
 
-/** An empty field in the station's template leaves a dash at either end. */
-function withoutEmptyFields(text: string): string {
-  return text
-    .trim()
-    .replace(/^-(?: |$)| -$/g, '')
-    .trim();
+function parseLine(line: string, station?: NamedStation): Track | null {
+  const text = withoutPlayoutNoise(withoutAttributes(line));
+  const fileName = fileNameIn(text, line);
+  const named = withoutWebAddresses(fileName ?? text);
+  // An address may have stood outside a tag or an announcement.
+  const track = parseFields(named === text ? text : withoutPlayoutNoise(named), station);
+  // A path says nothing, unless its file is named as a song.
+  return fileName === undefined || track?.artist ? track : null;
+}
+
+function parseFields(text: string, station?: NamedStation): Track | null {
+  const sent = withoutEmptyFields(text.split(FIELD_EDGE).map((field) => field.trim()));
+  const fields = withoutLeftovers(sent, station);
+  const [first = '', ...rest] = fields;
+  if (fields.every(isFiller) || isMachineText(fields)) return null;
+  if (rest.length > 0 && !isSlogan(fields, station)) {
+    return { artist: first, title: rest.join(SEPARATOR), rawTitle: fields.join(SEPARATOR) };
+  }
+  const said = rest.filter((field) => !isFiller(field) && !isMachineText([field]));
+  return { rawTitle: [first, ...said].join(SEPARATOR) };
+}
+
+/** One kind can hide another, as in "Radio X - Unknown - 03 - Artist - Title". */
+function withoutLeftovers(sent: string[], station?: NamedStation, rounds = 3): string[] {
+  const fields = withoutUnknowns(withoutTrackNumbers(withoutStation(sent, station)));
+  const isClean = fields.length === sent.length || rounds === 1;
+  return isClean ? fields : withoutLeftovers(fields, station, rounds - 1);
 }
