@@ -1,6 +1,4 @@
-import { SearchIndex } from '@greek-radio/domain/matching/search-index';
-import { stationFields } from '@greek-radio/domain/matching/station-fields';
-import type { Station } from '@greek-radio/domain/models/station';
+import { StationSearch } from '@greek-radio/domain/matching/station-search';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -11,14 +9,14 @@ import { useServices } from '@/core/use-services';
 const STATIONS_PER_SLICE = 100;
 
 /** Curated and world stations, indexed in slices so that typing never waits. Absent until then. */
-export function useStationIndex(): SearchIndex<Station> | undefined {
+export function useStationIndex(): StationSearch | undefined {
   const curated = useStore(useServices().catalogue.store, (state) => state.stations);
   const { data: world, isPending } = useQuery(worldStationsQuery);
-  const [ready, setReady] = useState<SearchIndex<Station>>();
+  const [ready, setReady] = useState<StationSearch>();
 
   useEffect(() => {
     if (isPending) return;
-    const index = new SearchIndex([...curated, ...(world ?? [])], stationFields);
+    const index = new StationSearch([...curated, ...(world ?? [])]);
     let timer = setTimeout(function buildSlice() {
       if (index.build(STATIONS_PER_SLICE)) setReady(index);
       else timer = setTimeout(buildSlice);
