@@ -15,6 +15,8 @@ const MAX_STATIONS_ON_AIR = 5;
 export interface Videos {
   library: WatchedLibrary;
   chart(): ChartEntry[];
+  /** The videos that the chart holds, which a viewer is likely to tap. */
+  likelyVideos(): LibraryEntry[];
   /** Best ranked first. */
   stationsPlaying(video: LibraryEntry): Station[];
   close(): Promise<void>;
@@ -47,8 +49,9 @@ export async function openVideos(
     if (countTitle(library.current, tallies, { station, track, at })) store.saveSoon();
   });
 
-  return {
+  const videos: Videos = {
     library,
+    likelyVideos: () => videos.chart().flatMap(({ videoId }) => library.current.get(videoId) ?? []),
     chart() {
       const today = athensDay(Date.now());
       const stamp = `${today} ${tallies.revision}`;
@@ -71,4 +74,5 @@ export async function openVideos(
       return store.close();
     },
   };
+  return videos;
 }

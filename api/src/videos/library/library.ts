@@ -36,6 +36,10 @@ export class Library {
     this.words.build();
   }
 
+  static async index(entries: LibraryEntry[]): Promise<Library> {
+    return new Library(entries);
+  }
+
   get(videoId: string): LibraryEntry | undefined {
     return this.byId.get(videoId);
   }
