@@ -17,7 +17,7 @@ import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { IconButton } from '@/views/controls/icon-button';
 import { videoCredit } from '@/views/videos/video-row';
-import { SeekBar } from './seek-bar';
+import { SeekBar } from '@/views/controls/seek-bar';
 import type { FullScreen } from './use-full-screen';
 import { isRunning, neighbour, type VideoSession } from '@/core/videos/video-session';
 
@@ -41,6 +41,18 @@ function MainButton({ session }: Pick<Props, 'session'>): ReactNode {
       iconSize={28}
       color={colors.onPrimary}
       background={colors.primary}
+    />
+  );
+}
+
+/** The only part of the screen that is drawn again as the video advances. */
+function Progress({ session }: Pick<Props, 'session'>): ReactNode {
+  return (
+    <SeekBar
+      label={useText(videosText).position}
+      position={useStore(session.store, (now) => now.position)}
+      duration={useStore(session.store, (now) => now.duration)}
+      onSeek={(seconds) => session.seek(seconds)}
     />
   );
 }
@@ -95,7 +107,7 @@ export function VideoControls({ session, video, fullScreen }: Props): ReactNode 
       </View>
       {!isEmbedded && (
         <View style={styles.row}>
-          <SeekBar session={session} />
+          <Progress session={session} />
           {fullScreenButton}
         </View>
       )}

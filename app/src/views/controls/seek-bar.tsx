@@ -1,25 +1,29 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { useText } from '@/locales/use-text';
-import { videosText } from '@/locales/videos';
+import { seekBarText } from '@/locales/seek-bar';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { formatDuration } from '@/locales/format-duration';
-import type { VideoSession } from '@/core/videos/video-session';
 
-const STEP_SECONDS = 5;
 const THUMB = 14;
 const STEPS: Record<string, number> = { increment: 1, ArrowRight: 1, decrement: -1, ArrowLeft: -1 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** The only part of the screen that is drawn again as the video advances. */
-export function SeekBar({ session }: { session: VideoSession }): ReactNode {
+interface Props {
+  position: number;
+  duration: number;
+  label: string;
+  onSeek(seconds: number): void;
+  /** How far an arrow key or a screen reader's swipe moves it. */
+  stepSeconds?: number;
+}
+
+/** A track between the time gone and the whole length, all in seconds. */
+export function SeekBar({ position, duration, label, onSeek, stepSeconds = 5 }: Props): ReactNode {
   const { colors } = useAppTheme();
-  const text = useText(videosText);
-  const position = useStore(session.store, (now) => now.position);
-  const duration = useStore(session.store, (now) => now.duration);
+  const text = useText(seekBarText);
   const [dragged, setDragged] = useState<number>();
   const track = useRef({ left: 0, width: 1 });
   const shown = dragged ?? position;
@@ -30,7 +34,8 @@ export function SeekBar({ session }: { session: VideoSession }): ReactNode {
     return Math.min(1, Math.max(0, (nativeEvent.pageX - left) / width)) * duration;
   };
   const step = (cause: string): void => {
-    if (STEPS[cause]) session.seek(position + STEPS[cause] * STEP_SECONDS);
+    if (STEPS[cause])
+      onSeek(Math.min(duration, Math.max(0, position + STEPS[cause] * stepSeconds)));
   };
   const time = (seconds: number): ReactNode => (
     <Text
@@ -50,11 +55,11 @@ export function SeekBar({ session }: { session: VideoSession }): ReactNode {
         accessible
         focusable
         role="slider"
-        aria-label={text.position}
+        aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round(duration)}
         aria-valuenow={Math.round(Math.min(shown, duration))}
-        aria-valuetext={text.positionValue(formatDuration(shown), formatDuration(duration))}
+        aria-valuetext={text.spokenPosition(formatDuration(shown), formatDuration(duration))}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
         onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
@@ -68,7 +73,7 @@ export function SeekBar({ session }: { session: VideoSession }): ReactNode {
         onResponderMove={(event) => setDragged(secondsAt(event))}
         onResponderTerminate={() => setDragged(undefined)}
         onResponderRelease={(event) => {
-          session.seek(secondsAt(event));
+          onSeek(secondsAt(event));
           setDragged(undefined);
         }}
         style={styles.target}
