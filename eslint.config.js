@@ -81,6 +81,16 @@ export default defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  {
+    files: ['app/**', 'domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it, so phones would throw. Sort a copy.' },
+      ],
+    },
+  },
   // Playwright names its fixture callback `use`.
   { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   forbid(
