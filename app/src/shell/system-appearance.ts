@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Appearance } from 'react-native';
+import { logFailure } from '@/core/platform/event-log';
 import { FONT_FILES } from '@/theme/fonts';
 import type { ChosenAppearance } from './chosen-appearance';
 
@@ -13,8 +14,9 @@ export function useFontsReady(): boolean {
   const [isLoaded, error] = useFonts(FONT_FILES);
   const isReady = isLoaded || error !== null;
   useEffect(() => {
+    if (error) logFailure('Loading the fonts', error);
     if (isReady) hide();
-  }, [isReady]);
+  }, [error, isReady]);
   return isReady;
 }
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { logged } from '@/core/platform/event-log';
 import type { Billing, PurchaseOutcome, RestoreOutcome } from './billing';
 
 interface UnlockState {
@@ -31,14 +32,14 @@ export class Unlock {
 
   private async run<Outcome>(command: () => Promise<Outcome>): Promise<Outcome | 'failed'> {
     this.store.setState({ isBusy: true });
-    const outcome = await command().catch(() => 'failed' as const);
+    const outcome = await command().catch(logged('Asking the store', 'failed' as const));
     await this.refresh();
     this.store.setState({ isBusy: false });
     return outcome;
   }
 
   private async refresh(): Promise<void> {
-    const isUnlocked = await this.billing.isUnlocked().catch(() => false);
+    const isUnlocked = await this.billing.isUnlocked().catch(logged('Reading the unlock', false));
     this.store.setState({ isKnown: true, isUnlocked });
   }
 }

@@ -1,3 +1,4 @@
+import { logFailure } from '@/core/platform/event-log';
 import { shareText } from '@/core/platform/share/share-text';
 import { useServices } from '@/core/use-services';
 import { contactText } from '@/locales/contact';
@@ -10,6 +11,9 @@ export function useShareText(): (message: string) => void {
   return (message) =>
     void shareText(message).then(
       (outcome) => outcome === 'copied' && toasts.show({ text: text.copied }),
-      () => toasts.show({ text: text.shareFailed }),
+      (error: unknown) => {
+        logFailure('Sharing text', error);
+        toasts.show({ text: text.shareFailed });
+      },
     );
 }

@@ -1,4 +1,5 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { logged } from '../event-log';
 import type { MailDraft, MailOutcome } from './mail-draft';
 
 export const CAN_ATTACH: boolean = true;
@@ -6,7 +7,8 @@ export const CAN_ATTACH: boolean = true;
 /** Settles once the composer has closed. Rejects if it is there but fails. */
 export async function composeMail(draft: MailDraft): Promise<MailOutcome> {
   const { to, subject, body, attachment } = draft;
-  if (!(await isAvailableAsync().catch(() => false))) return 'no-mail-app';
+  const hasMailApp = await isAvailableAsync().catch(logged('Looking for a mail app', false));
+  if (!hasMailApp) return 'no-mail-app';
   await composeAsync({
     recipients: to ? [to] : [],
     subject,

@@ -1,4 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
+import { logFailure } from '../event-log';
 
 const VERSION = 1;
 
@@ -14,7 +15,8 @@ export class KeyValueStore {
   read(key: string): unknown {
     try {
       return (JSON.parse(this.mmkv.getString(key) ?? '{}') as { value?: unknown }).value;
-    } catch {
+    } catch (error) {
+      logFailure(`Reading the stored ${key}`, error);
       return undefined;
     }
   }
