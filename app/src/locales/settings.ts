@@ -7,6 +7,7 @@ export const settingsText = defineText(
       appearance: 'Appearance',
       voice: 'Voice messages',
       stations: 'Stations',
+      help: 'Help',
     },
     names: { quality: 'Stream quality', theme: 'Theme', language: 'Language' },
     choices: {
@@ -38,6 +39,7 @@ export const settingsText = defineText(
       appearance: 'Εμφάνιση',
       voice: 'Φωνητικά μηνύματα',
       stations: 'Σταθμοί',
+      help: 'Βοήθεια',
     },
     names: { quality: 'Ποιότητα ήχου', theme: 'Θέμα', language: 'Γλώσσα' },
     choices: {

@@ -1,3 +1,4 @@
+import diagnosticsIcon from '@iconify-icons/ic/outline-bug-report';
 import qualityIcon from '@iconify-icons/ic/outline-high-quality';
 import themeIcon from '@iconify-icons/ic/outline-palette';
 import radioIcon from '@iconify-icons/ic/outline-radio';
@@ -9,8 +10,10 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { diagnosticsReport } from '@/core/platform/diagnostics';
 import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
+import { diagnosticsText } from '@/locales/diagnostics';
 import { settingsText } from '@/locales/settings';
 import { stationRequestText } from '@/locales/station-request';
 import { usageText } from '@/locales/usage';
@@ -18,6 +21,7 @@ import { useText } from '@/locales/use-text';
 import { READING_COLUMN } from '@/theme/sizes';
 import { ActionRow } from '@/views/controls/action-row';
 import { Screen } from '@/views/frame/screen';
+import { useShareText } from '@/views/frame/use-share-text';
 import { ChoiceRow } from './choice-row';
 import { SettingsGroup } from './settings-group';
 import { VoiceGroup } from './voice-group';
@@ -60,6 +64,9 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.navigate('/station-request')}
           />
         </SettingsGroup>
+        <SettingsGroup label={text.groups.help}>
+          <DiagnosticsRow />
+        </SettingsGroup>
       </ScrollView>
     </Screen>
   );
@@ -82,6 +89,19 @@ function UpdateStationsRow(): ReactNode {
       summary={isUpdating ? text.updating : text.updateSummary}
       isBusy={isUpdating}
       onPress={update}
+    />
+  );
+}
+
+function DiagnosticsRow(): ReactNode {
+  const text = useText(diagnosticsText);
+  const share = useShareText();
+  return (
+    <ActionRow
+      glyph={diagnosticsIcon}
+      title={text.share}
+      summary={text.summary}
+      onPress={() => share(diagnosticsReport())}
     />
   );
 }

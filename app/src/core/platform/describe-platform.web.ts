@@ -1,0 +1,3 @@
+export function describePlatform(): string {
+  return `Browser: ${navigator.userAgent}`;
+}
