@@ -6,6 +6,7 @@ import { ServicesContext } from '@/core/use-services';
 import { AppearanceProvider } from './appearance-provider';
 import { createServices } from './create-services';
 import { DoubleTapGuard } from './double-tap/double-tap-guard';
+import { AppBoundary } from './failure/app-boundary';
 import { MenuProvider } from './menu-provider';
 import { RootStack } from './root-stack';
 
@@ -18,11 +19,13 @@ export function AppShell(): ReactNode {
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queries}>
         <DoubleTapGuard>
-          <AppearanceProvider>
-            <MenuProvider>
-              <RootStack />
-            </MenuProvider>
-          </AppearanceProvider>
+          <AppBoundary>
+            <AppearanceProvider>
+              <MenuProvider>
+                <RootStack />
+              </MenuProvider>
+            </AppearanceProvider>
+          </AppBoundary>
         </DoubleTapGuard>
       </QueryClientProvider>
     </ServicesContext>
