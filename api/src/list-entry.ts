@@ -1,7 +1,17 @@
 import { stripVTControlCharacters } from 'node:util';
 import type { z } from 'zod';
 
-export type ParsedEntry<T> = { ok: true; value: T } | { ok: false; problem: string };
+export type ParsedEntry<T> =
+  | {
+      ok: true;
+      value: T;
+      /** The optional numbers that could not be read, each with its cause. */
+      ignored: string[];
+    }
+  | { ok: false; problem: string };
+
+type Issue = z.core.$ZodIssue;
+type Fields = Record<PropertyKey, unknown>;
 
 /** Our formats nest no deeper than this, so anything below it is left for the schema to refuse. */
 const MAX_DEPTH = 3;
@@ -10,16 +20,22 @@ const MAX_ISSUES_NAMED = 3;
 /**
  * Checks one entry of an operator's list, forgiving what spreadsheets and people do to JSON:
  * null or blank for "none", stray spaces and control codes, and numbers typed as text or text
- * typed as numbers.
+ * typed as numbers. An optional number that is no number, such as "n/a", costs only its field.
  */
 export function parseEntry<T>(schema: z.ZodType<T>, entry: unknown): ParsedEntry<T> {
   const tidied = tidy(entry, MAX_DEPTH);
-  let result = schema.safeParse(tidied, { reportInput: true });
+  const parse = (): z.ZodSafeParseResult<T> => schema.safeParse(tidied, { reportInput: true });
+  let result = parse();
   if (result.error) {
     for (const issue of result.error.issues) retype(tidied, issue);
-    result = schema.safeParse(tidied, { reportInput: true });
+    result = parse();
   }
-  if (result.success) return { ok: true, value: result.data };
+  const badNumbers = result.error?.issues.filter(isAboutNumber) ?? [];
+  if (badNumbers.length > 0) {
+    for (const issue of badNumbers) setField(tidied, issue, undefined);
+    result = parse();
+  }
+  if (result.success) return { ok: true, value: result.data, ignored: badNumbers.map(describe) };
   const issues = result.error.issues.slice(0, MAX_ISSUES_NAMED);
   return { ok: false, problem: issues.map(describe).join('; ') };
 }
@@ -44,22 +60,31 @@ function tidy(value: unknown, depth: number): unknown {
   );
 }
 
-function retype(entry: unknown, issue: z.core.$ZodIssue): void {
-  const field = issue.path.at(-1);
-  if (issue.code !== 'invalid_type' || field === undefined) return;
-  type Fields = Record<PropertyKey, unknown>;
-  const owner = issue.path.slice(0, -1).reduce((at, key) => at[key] as Fields, entry as Fields);
-  const value = owner[field];
-
+function retype(entry: unknown, issue: Issue): void {
+  if (issue.code !== 'invalid_type') return;
+  const { expected, input } = issue;
   // Plain digits only: "1.234" is a thousand in Greek and a fraction in English.
-  if (issue.expected === 'number' && typeof value === 'string' && /^\d+$/.test(value)) {
-    owner[field] = Number(value);
-  } else if (issue.expected === 'string' && Number.isSafeInteger(value)) {
-    owner[field] = String(value);
+  if (expected === 'number' && typeof input === 'string' && /^\d+$/.test(input)) {
+    setField(entry, issue, Number(input));
+  } else if (expected === 'boolean' && typeof input === 'string' && /^(true|false)$/i.test(input)) {
+    setField(entry, issue, input.toLowerCase() === 'true');
+  } else if (expected === 'string' && Number.isSafeInteger(input)) {
+    setField(entry, issue, String(input));
   }
 }
 
-function describe(issue: z.core.$ZodIssue): string {
+function isAboutNumber(issue: Issue): boolean {
+  const type = 'expected' in issue ? issue.expected : 'origin' in issue && issue.origin;
+  return type === 'number' || type === 'int';
+}
+
+function setField(entry: unknown, { path }: Issue, value: unknown): void {
+  const field = path.at(-1);
+  const owner = path.slice(0, -1).reduce((at, key) => at[key] as Fields, entry as Fields);
+  if (field !== undefined) owner[field] = value;
+}
+
+function describe(issue: Issue): string {
   const field = issue.path.join('.');
   if (field === '') return issue.message;
   if (issue.input === undefined) return `${field} is missing`;
