@@ -11,6 +11,8 @@ export interface Settings {
   videoLibrary: string;
   dataDir: string;
   watchMaxKbps: number;
+  /** How a station's owner can reach the operator. It goes in the watcher's User-Agent. */
+  watchContact?: string;
   chart: 'airplay' | 'views';
 }
 
@@ -25,6 +27,11 @@ const wholeNumber = (max: number): z.ZodType<number, string> =>
   z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(max));
 const hostName = z.union([z.ipv4(), z.ipv6(), z.hostname()]);
 const libraryFolder = z.string().refine((path) => basename(path) !== 'videos.json');
+// Visible ASCII, and nothing that would end a header's comment.
+const contact = z
+  .string()
+  .regex(/^[!-'*-[\]-~]{1,200}$/)
+  .pipe(z.union([z.email(), z.url({ protocol: /^(https?|mailto)$/ })]));
 const chartOrder = z
   .string()
   .toLowerCase()
@@ -60,6 +67,11 @@ export function readSettings(env: NodeJS.ProcessEnv, defaults: SettingDefaults):
         wholeNumber(Number.MAX_SAFE_INTEGER),
         'a whole number of kilobits a second, such as 10000 (0 turns the title watcher off)',
       ) ?? 10_000,
+    watchContact: checked(
+      'WATCH_CONTACT',
+      contact,
+      'an e-mail or web address in Latin letters, with no space or bracket',
+    ),
     chart: checked('CHART', chartOrder, '"airplay" or "views"') ?? 'airplay',
   };
 }

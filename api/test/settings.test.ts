@@ -27,6 +27,7 @@ test('a bad value is refused by name', () => {
     PORT: ['http', '65536', '-1', '80.5'],
     HOST: ['localhost:80', 'http://localhost'],
     WATCH_MAX_KBPS: ['10.000', '10M', '-5'],
+    WATCH_CONTACT: ['the office', 'a@radio.example, b@radio.example', 'https://ράδιο.example'],
     CHART: ['sales'],
     VIDEO_LIBRARY: ['clips/videos.json'],
   };

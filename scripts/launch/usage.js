@@ -16,6 +16,7 @@ const SETTINGS = {
   VIDEO_LIBRARY: 'A folder that holds videos.json (the bundled samples)',
   DATA_DIR: "Where the chart's tallies are kept (your data folder)",
   WATCH_MAX_KBPS: 'The most that the title watcher may download; 0 turns it off (10000)',
+  WATCH_CONTACT: 'Your e-mail or web address, told to the stations that it reads (none)',
   CHART: 'Order the Top 50 by "airplay" or by "views" (airplay)',
 };
 

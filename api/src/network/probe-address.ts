@@ -5,7 +5,7 @@ import {
 } from '@greek-radio/domain/stream/probe-stream';
 import { stationTransport } from './station-transport';
 
-/** One short read of a listed address, given up after `deadlineMs`. */
+/** One short read of a listed address, given up after `deadlineMs`. Give each its own signal. */
 export async function probeAddress(
   url: string,
   deadlineMs: number,

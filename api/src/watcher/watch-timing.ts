@@ -1,11 +1,15 @@
 /** The watcher's periods, in milliseconds. Tests shorten them. */
 export interface WatchTiming {
-  /** Between probes of a ranked station. */
+  /** Between reads of a station that feeds the chart, or a ranked one that phones ask about. */
   rankedEveryMs: number;
-  /** Between probes of any other station, while song searches go on. */
+  /** Between reads of a ranked station, while song searches go on. */
+  rankedInSearchEveryMs: number;
+  /** Between reads of any other station, while song searches go on. */
   othersEveryMs: number;
-  /** How long a song search keeps the unranked stations probed. */
+  /** How long a song search keeps every station read. */
   searchKeepsMs: number;
+  /** How long `?ids=` keeps a ranked station read. The app asks again every 2 minutes. */
+  askKeepsMs: number;
   /** A title that no read has confirmed for this long is dropped. */
   titleLifeMs: number;
   /** The deadline of a probe. */
@@ -15,9 +19,12 @@ export interface WatchTiming {
 }
 
 export const WATCH_TIMING: WatchTiming = {
-  rankedEveryMs: 30_000,
+  // With a probe's deadline, this is the 2 minutes of a short song.
+  rankedEveryMs: 110_000,
+  rankedInSearchEveryMs: 30_000,
   othersEveryMs: 60_000,
   searchKeepsMs: 600_000,
+  askKeepsMs: 300_000,
   titleLifeMs: 180_000,
   patienceMs: 10_000,
   tickMs: 100,

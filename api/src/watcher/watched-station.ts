@@ -4,54 +4,40 @@ import type { Station } from '@greek-radio/domain/models/station';
 import { stationAddresses } from '@greek-radio/domain/station-addresses';
 import { addressKind } from '@greek-radio/domain/stream/address-kind';
 
-export type HeardListener = (station: Station, track: Track, at: number) => void;
-
-export interface Title {
+interface Title {
   readonly nowPlaying: NowPlaying;
   readonly words: PreparedText;
   confirmedAt: number;
 }
 
-const USUAL_KBPS = 128;
+const SPEECH_GENRES = ['news', 'talk', 'sports', 'religious'];
 
-/** What the watcher knows of one station: its title, and which of its addresses to read. */
+const playsMusic = ({ genres }: Station): boolean =>
+  genres.includes('music') || !genres.some((genre) => SPEECH_GENRES.includes(genre));
+
+/** What the watcher knows of one station. */
 export class WatchedStation {
-  /** HLS has no titles that we can read, so a station may have none. */
+  /** None for a station that has opted out, or has only HLS, whose titles we can't read. */
   readonly urls: string[];
-  /** As listed, until it has been measured. */
-  kbps: number;
-  hasNamedASong = false;
-  private urlIndex = 0;
+  readonly isRanked: boolean;
+  readonly feedsChart: boolean;
   private title: Title | undefined;
 
   constructor(
     readonly station: Station,
     private readonly titleLifeMs: number,
-    private readonly onHeard: HeardListener,
   ) {
-    this.urls = stationAddresses(station)
-      .map(({ url }) => url)
-      .filter((url) => addressKind(url) !== 'hls');
-    this.kbps = station.bitrateKbps ?? USUAL_KBPS;
-  }
-
-  get url(): string {
-    return this.urls[this.urlIndex] ?? this.station.streamUrl;
-  }
-
-  moveOn(): void {
-    this.urlIndex = (this.urlIndex + 1) % this.urls.length;
+    const addresses = station.readTitles === false ? [] : stationAddresses(station);
+    this.urls = addresses.map(({ url }) => url).filter((url) => addressKind(url) !== 'hls');
+    this.isRanked = station.rank !== undefined;
+    this.feedsChart = this.isRanked && playsMusic(station);
   }
 
   /** Takes a title just read, changed or not. Null means that the station reports no song. */
-  hear(track: Track | null): void {
-    if (!track) {
-      this.title = undefined;
-      return;
-    }
-    const now = Date.now();
+  hear(track: Track | null, now: number): void {
     const known = this.titleAt(now);
-    if (known?.nowPlaying.rawTitle === track.rawTitle) known.confirmedAt = now;
+    if (!track) this.title = undefined;
+    else if (known?.nowPlaying.rawTitle === track.rawTitle) known.confirmedAt = now;
     else {
       const updatedAt = new Date(now).toISOString();
       this.title = {
@@ -60,8 +46,6 @@ export class WatchedStation {
         confirmedAt: now,
       };
     }
-    this.hasNamedASong = true;
-    this.onHeard(this.station, track, now);
   }
 
   titleAt(now: number): Title | undefined {
