@@ -1,12 +1,8 @@
 import type { Settings } from '@greek-radio/api/settings';
-import { athensDay } from '@greek-radio/api/videos/chart/athens-days';
-import { missingSongs } from '@greek-radio/api/videos/chart/missing-songs';
-import { readTallies, tallyFile } from '@greek-radio/api/videos/chart/tally-file';
+import { readChartGaps } from '@greek-radio/api/videos/chart/gaps';
 import { Library, songName } from '@greek-radio/api/videos/library/library';
 import { libraryFile, readEntries } from '@greek-radio/api/videos/library/library-entry';
 import { CHART_SIZE } from '@greek-radio/domain/models/video';
-
-const MISSING_SONGS_SHOWN = 25;
 
 type Print = (line: string) => void;
 
@@ -22,18 +18,15 @@ function describeLibrary({ videos }: Library, print: Print): void {
   if (videos.length < CHART_SIZE) print(`The chart shows fewer than ${CHART_SIZE} videos.`);
 }
 
-async function listMissingSongs(library: Library, dataDir: string, print: Print): Promise<void> {
-  let week: Map<string, number>;
-  try {
-    week = (await readTallies(dataDir)).week(athensDay(Date.now()));
-  } catch (error) {
-    return print(`Cannot read the tallies ${tallyFile(dataDir)}: ${(error as Error).message}.`);
+async function listGaps(library: Library, dataDir: string, print: Print): Promise<void> {
+  const { charted, gaps } = await readChartGaps(library, dataDir);
+  if (charted === 0) return print(`No song has charted in the last 7 days, going by ${dataDir}.`);
+  if (gaps.length === 0) return print('Every song in the chart has a video.');
+  print(`Of the ${charted} songs in the chart, these have no video yet:`);
+  print('Rank  Plays');
+  for (const song of gaps) {
+    print(`${String(song.rank).padStart(4)} ${String(song.plays).padStart(6)}  ${songName(song)}`);
   }
-  if (week.size === 0) return print(`No plays in the last 7 days in ${tallyFile(dataDir)}.`);
-  const missing = missingSongs(library, week).slice(0, MISSING_SONGS_SHOWN);
-  if (missing.length === 0) return print('Every song played in the last 7 days has a video.');
-  print('Most played in the last 7 days, with no video yet:');
-  for (const song of missing) print(`${String(song.plays).padStart(6)}  ${songName(song)}`);
 }
 
 /** Reads the library as the backend would, and changes nothing. Exits 1 if an entry is skipped. */
@@ -42,11 +35,13 @@ export async function runCheckVideos(
   { print }: { print: Print },
 ): Promise<number> {
   const problems: string[] = [];
-  const library = new Library(await readEntries(videoLibrary, (line) => problems.push(line)));
+  const library = await Library.index(
+    await readEntries(videoLibrary, (line) => problems.push(line)),
+  );
   print(libraryFile(videoLibrary));
   describeLibrary(library, print);
   for (const problem of problems) print(problem);
   print('');
-  await listMissingSongs(library, dataDir, print);
+  await listGaps(library, dataDir, print).catch((error: Error) => print(error.message));
   return problems.length > 0 ? 1 : 0;
 }

@@ -12,22 +12,22 @@ async function check(folder: string): Promise<{ code: number; report: string }> 
   return { code, report: lines.join('\n') };
 }
 
-test('a good library passes, and the most played songs with no video are listed', async (t) => {
-  const plays = [
-    ['Artist - Ballos', 9],
-    ['Other - Rare', 1],
-    ['Άλλος - Συρτός', 4],
-    ['ALLOS - SYRTOS', 2],
+test("a good library passes, and the chart's songs with no video are listed", async (t) => {
+  const day = athensDay(Date.now());
+  const titles = [
+    { text: 'Artist - Ballos', counts: [[day, 'one', 9, 0]] },
+    { text: 'Άλλος - Συρτός', counts: [[day, 'one', 4, 0]] },
+    { text: 'ALLOS - SYRTOS', counts: [[day, 'two', 2, 0]] },
   ];
   const { code, report } = await check(
     await folderWith(t, {
       'videos.json': [entry('Ballos')],
-      'chart-tallies.json': { version: 1, days: { [athensDay(Date.now())]: plays }, airings: [] },
+      'chart-tallies.json': { version: 2, titles, days: { [day]: Date.now() }, airings: [] },
     }),
   );
   assert.equal(code, 0);
   assert.match(report, /Usable videos: 1 /);
-  assert.match(report, /no video yet:\n +6 {2}Άλλος - Συρτός\n +1 {2}Other - Rare$/);
+  assert.match(report, /no video yet:\nRank {2}Plays\n +2 +6 {2}Άλλος - Συρτός$/);
 });
 
 test('a skipped entry fails the check, and damaged tallies are only named', async (t) => {

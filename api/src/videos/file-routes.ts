@@ -24,7 +24,10 @@ function toSource(video: LibraryEntry): PlayerSource {
 }
 
 /** The player page, clips and thumbnails. A request names a video, never a path. */
-export async function fileRoutes(app: FastifyInstance, { library, chart }: Videos): Promise<void> {
+export async function fileRoutes(
+  app: FastifyInstance,
+  { library, likelyVideos }: Videos,
+): Promise<void> {
   await app.register(fastifyStatic, {
     serve: false,
     dotfiles: 'allow',
@@ -51,7 +54,7 @@ export async function fileRoutes(app: FastifyInstance, { library, chart }: Video
   app.get<{ Querystring: { videoId?: unknown } }>('/videos/player', ({ query }, reply) => {
     const page = playerPage({
       first: query.videoId === undefined ? undefined : toSource(listed(query.videoId)),
-      likely: chart().map(({ videoId }) => toSource(listed(videoId))),
+      likely: likelyVideos().map(toSource),
     });
     return reply
       .type('text/html; charset=utf-8')

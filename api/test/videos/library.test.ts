@@ -16,7 +16,7 @@ test('the bundled samples are 60 marked clips in 5 MB, each found by its name in
   const files = await Promise.all(videos.flatMap((v) => [stat(v.file!), stat(v.thumbnail!)]));
   assert.equal(videos.filter((video) => video.sample).length, 60);
   assert.ok(files.reduce((bytes, { size }) => bytes + size, 0) <= 5_000_000);
-  const library = new Library(videos);
+  const library = await Library.index(videos);
   for (const video of videos) assert.equal(library.findSong(songName(video).toUpperCase()), video);
 });
 
@@ -29,7 +29,6 @@ test('a bad entry is skipped, and named with its cause', async (t) => {
     [entry('both', { file: 'clips/a.mp4' }), /exactly one of/],
     [entry('script', { url: 'javascript:void(0)' }), /http or https/],
     [entry('plain', { url: undefined, embedUrl: 'http://127.0.0.1/p' }), /must be an https/],
-    [{ ...entry('dotted'), views: '1.234' }, /views "1.234": must be a whole number/],
     [entry('long', { title: 'α'.repeat(201) }), /title .*200/],
     [entry('drawn', { thumbnail: 'a.svg' }), /thumbnail "a.svg": must end in/],
     [entry('cut', { thumbnail: 'https://' }), /thumbnail .*not a valid address/],
@@ -64,6 +63,16 @@ test('a path may mix names typed on Windows with names copied from a Mac', async
   });
   const [video] = await readEntries(join(root, 'Βίντεο'), assert.fail);
   assert.ok(video?.file?.endsWith(join(stored)));
+});
+
+test('views are read as spreadsheets write them, and the channel may be left out', async (t) => {
+  const views = ['1.234', '1,234', '1\u00a0234', '1234,00', '1,234.0', 1234, 'n/a', '1.2K', '1,5'];
+  const videos = views.map((views, n) => ({ ...entry(`v${n}`), channel: undefined, views }));
+  const read = await readEntries(await folderWith(t, { 'videos.json': videos }), () => {});
+  assert.deepEqual(
+    read.map(({ views }) => views),
+    [...Array(6).fill(1234), undefined, undefined, undefined],
+  );
 });
 
 test('pasted text loses its line breaks and control codes', async (t) => {

@@ -8,7 +8,7 @@ export interface LibraryEntry {
   videoId: string;
   artist: string;
   title: string;
-  channel: string;
+  channel?: string;
   views?: number;
   sample?: boolean;
   /** A web address, or the absolute path of a picture inside the library. */
@@ -26,6 +26,12 @@ const PICTURE_ENDINGS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.gif'];
 export const libraryFile = (folder: string): string => join(folder, 'videos.json');
 
 export const isWebAddress = (text: string): boolean => /^https?:\/\//i.test(text);
+
+/** A count has no fraction, so "1.234" and "1,234" can only be thousands. */
+function readCount(value: unknown): unknown {
+  const count = /^(\d+|[1-9]\d{0,2}(?:[.,'’\s]\d{3})+)(?:[.,]00?)?$/.exec(String(value))?.[1];
+  return typeof value === 'string' && count ? Number(count.replace(/\D/g, '')) : value;
+}
 
 function entrySchema(folder: string): z.ZodType<LibraryEntry> {
   const text = z
@@ -52,8 +58,8 @@ function entrySchema(folder: string): z.ZodType<LibraryEntry> {
       }),
       artist: text,
       title: text,
-      channel: text,
-      views: z.int('must be a whole number in plain digits').nonnegative().optional(),
+      channel: text.optional(),
+      views: z.preprocess(readCount, z.int('must be a whole number').nonnegative()).optional(),
       sample: z.boolean().optional(),
       thumbnail: path
         .refine((value) => !isWebAddress(value) || URL.canParse(value), 'is not a valid address')
