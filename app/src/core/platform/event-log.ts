@@ -4,7 +4,8 @@ const MAX_CAUSES = 4;
 
 /** Each pattern, with what takes its place. A path or a query can hold a token or a search. */
 const PRIVATE_PARTS: [RegExp, string][] = [
-  [/\b([a-z][a-z\d+.-]*:\/\/)(?:[^\s/]*@)?([^\s/?#"']*)\S*/gi, '$1$2'],
+  [/\b([a-z][a-z\d+.-]*:\/\/)(?:[^\s/?#]*@)?([^\s/?#;"']*)\S*/gi, '$1$2'],
+  [/(\.[a-z\d]+(?::\d+)?)\/\S*|\?\S+/gi, '$1'],
   [/\b(mailto|tel|sms):\S*/gi, '$1:…'],
   [/[^\s@]+@[^\s@]+\.[^\s@]+/g, '(e-mail)'],
   [/\+?\d(?:[ ()/-]{0,2}\d){7,}/g, '(number)'],
