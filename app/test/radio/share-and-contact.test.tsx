@@ -10,10 +10,13 @@ import { startServers } from '../support/servers';
 const NAME = `Ράδιο "Κύμα" & Σ' αγαπώ 99/5 🎶`;
 
 async function nowPlaying(details, title) {
-  await startServers({ stations: { a: { title, station: { name: NAME, ...details } } } });
+  const servers = await startServers({
+    stations: { a: { title, station: { name: NAME, ...details } } },
+  });
   await launchApp();
   await press(NAME);
   await press('Open Now Playing');
+  return servers;
 }
 
 test('sharing keeps odd names whole, and a sheet that fails is reported', async () => {
@@ -27,6 +30,21 @@ test('sharing keeps odd names whole, and a sheet that fails is reported', async 
   share.mockRejectedValue(new Error('Failed to open share dialog'));
   await press('Share');
   await eventually(() => screen.getByText(/couldn't be shared/));
+});
+
+test('after a pause, Share no longer names the song from before it', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const shared = () => press('Share').then(() => share.mock.lastCall[0].message);
+  const { standins } = await nowPlaying({}, 'Βανδή - Γεια');
+  await eventually(async () => expect(await shared()).toBe(`Listening to Γεια on ${NAME}`));
+
+  await press('Pause');
+  standins.a.setTitle('Now On Air:ΕΙΔΗΣΕΙΣ [a1R]');
+  expect(await shared()).toBe(`Listening to ${NAME}`);
+  share.mockClear();
+  await press('Play');
+  await eventually(async () => expect(await shared()).toBe(`Listening to ΕΙΔΗΣΕΙΣ on ${NAME}`));
+  expect(JSON.stringify(share.mock.calls)).not.toContain('Γεια');
 });
 
 test('the producer can be mailed and called, and the details are shown when that fails', async () => {

@@ -15,6 +15,7 @@ import { Screen } from '@/views/frame/screen';
 import { StationEmblem } from '@/views/stations/station-emblem';
 import { ContactButton } from './contact-button';
 import { DataMeter } from './data-meter';
+import { HeardSongsButton } from './heard-songs-button';
 import { MainAction } from './main-action';
 import { PlayerControls } from './player-controls';
 import { RecordButton } from './record-button';
@@ -27,7 +28,7 @@ export function NowPlayingScreen(): ReactNode {
   const text = useText(playerText);
   if (station) return <Player station={station} />;
   return (
-    <Screen kind="page" title={text.nowPlaying}>
+    <Screen kind="page" title={text.nowPlaying} actions={<HeardSongsButton />}>
       <EmptyState
         glyph={radioIcon}
         text={text.nothingPlaying}
@@ -54,6 +55,7 @@ function Player({ station }: { station: Station }): ReactNode {
           <View style={styles.quietRow}>
             <RecordButton />
             <VoiceMessageButton />
+            <HeardSongsButton />
             <ShareButton station={station} />
             <ContactButton station={station} />
           </View>

@@ -1,0 +1,1 @@
+export { HeardSongsScreen as default } from '@/features/recent-songs/heard-songs-screen';
