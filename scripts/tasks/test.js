@@ -29,7 +29,10 @@ async function exportForPhones() {
   await exportApp('Bundling the app for Android and iOS', {
     platforms: PHONES,
     output,
-    env: { EXPO_PUBLIC_API_URL: 'https://radio.example' },
+    env: {
+      EXPO_PUBLIC_API_URL: 'https://radio.example',
+      EXPO_PUBLIC_TEAM_EMAIL: 'team@radio.example',
+    },
   });
   for (const platform of PHONES) {
     const bundles = globSync(`_expo/static/js/${platform}/*.{hbc,js}`, { cwd: output });
