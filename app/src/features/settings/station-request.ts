@@ -1,3 +1,4 @@
+import { emailAddressSchema } from '@greek-radio/domain/models/email-address';
 import { stationSchema, webAddressSchema } from '@greek-radio/domain/models/station';
 import { z } from 'zod';
 import type { MailDraft } from '@/core/platform/mail/mail-draft';
@@ -5,12 +6,19 @@ import type { StationRequestText } from '@/locales/station-request';
 
 export const REQUEST_TYPES = ['add', 'remove'] as const;
 
+/**
+ * One scheme, a host with a dot or in brackets, and no space. A URL parser forgives too much: to it,
+ * "https://https://…" is an address on the host "https".
+ */
+const WHOLE_ADDRESS =
+  /^https?:\/\/([^\s/@]+@)?([^\s/?#:.]+(\.[^\s/?#:.]+)+|\[[\da-f:]+\])(:\d+)?([/?#]\S*)?$/i;
+
 /** The name and the address must be ones that the catalogue would accept. */
 export const stationRequestSchema = z.object({
   stationName: stationSchema.shape.name,
-  streamUrl: z.string().trim().pipe(webAddressSchema),
+  streamUrl: z.string().trim().regex(WHOLE_ADDRESS).pipe(webAddressSchema),
   requestType: z.enum(REQUEST_TYPES),
-  contactEmail: z.string().trim().pipe(z.email().max(254)),
+  contactEmail: z.string().trim().pipe(emailAddressSchema),
 });
 export type StationRequest = z.infer<typeof stationRequestSchema>;
 
