@@ -11,6 +11,7 @@ export const voiceText = defineText(
     problems: {
       denied:
         "Microphone access is off, so your message can't be recorded. Allow it in the system settings, then try again.",
+      'broadcast-kept': 'The broadcast is still being recorded. Record your message after it.',
       'just-allowed': 'The microphone is ready. Hold the button and speak.',
       'too-short': 'That was too short. Keep holding while you speak.',
       failed:
@@ -43,6 +44,8 @@ export const voiceText = defineText(
     problems: {
       denied:
         'Για να ηχογραφήσετε μήνυμα, χρειάζεται πρόσβαση στο μικρόφωνο. Επιτρέψτε την από τις ρυθμίσεις της συσκευής και δοκιμάστε ξανά.',
+      'broadcast-kept':
+        'Η εγγραφή της εκπομπής συνεχίζεται. Ηχογραφήστε το μήνυμά σας όταν τελειώσει.',
       'just-allowed': 'Το μικρόφωνο είναι έτοιμο. Κρατήστε πατημένο το κουμπί και μιλήστε.',
       'too-short': 'Το μήνυμα ήταν πολύ σύντομο. Κρατήστε πατημένο το κουμπί όσο μιλάτε.',
       failed:

@@ -1,47 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { ActionSheetIOS, Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
+import { audioSystem } from '../support/fake-expo-audio';
 import { disk } from '../support/fake-file-system';
 import { otherApps } from '../support/fake-other-apps';
 import { microphone } from '../support/fake-recorder';
 import { launchApp } from '../support/launch-app';
+import { chooseFromMenu } from '../support/menu';
 import { eventually, sleep } from '../support/phone';
+import { press } from '../support/press';
 import { startServers } from '../support/servers';
-import { installVersion1Recordings, installVersion1Unlock } from './version-1';
+import { button, hears, listenTo, recordMessage, sees } from './on-screen';
+import { installVersion1Recordings } from './version-1';
 
 const ODD_NAME = `Σ' αγαπώ / "Ρόζα" & [φίλοι] 🎶`;
-const button = (name) => eventually(() => screen.getByRole('button', { name }));
-const press = async (name) => fireEvent.press(await button(name));
-const sees = (text) => eventually(() => screen.getByText(text));
-
-async function choose(title, item) {
-  const sheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
-  await press(`Options for ${title}`);
-  if (Platform.OS === 'ios') {
-    const [{ options }, onChoice] = sheet.mock.lastCall;
-    return onChoice(options.indexOf(item));
-  }
-  // The library's own sheet ignores taps while it slides.
-  await eventually(async () => {
-    const cancel = screen.queryByLabelText('Cancel');
-    if (cancel && screen.queryByLabelText('Share'))
-      await fireEvent.press(screen.getByLabelText(item));
-    expect(screen.queryByLabelText('Share')).toBeNull();
-  });
-}
-
-/** With a screen reader, whose taps arrive with no press in or out. */
-async function recordMessage(station) {
-  installVersion1Unlock();
-  await startServers({ stations: { a: { station } }, env: { WATCH_MAX_KBPS: '0' } });
-  await launchApp();
-  await press(station.name);
-  router.navigate('/voice');
-  await press('Hold to record');
-  await eventually(() => expect(microphone.isOn).toBe(true));
-  microphone.speak(3);
-  await press('Stop recording');
-}
+const choose = (title, item) => chooseFromMenu(`Options for ${title}`, item);
 
 test('an odd name stays whole through rename and share, and delete takes the file', async () => {
   installVersion1Recordings();
@@ -120,6 +92,78 @@ test('after the unlock, a denied microphone leads to the settings, and holding t
   await sleep(1200);
   await fireEvent(await button('Stop recording'), 'pressOut');
   await press('Delete and record again');
+  await press('Delete');
   await button('Hold to record');
   expect(disk.recordings).toEqual([]);
+});
+
+test('"Delete and record again" asks first', async () => {
+  await recordMessage();
+  await press('Delete and record again');
+  await press('Cancel');
+  await button('Send to friend');
+  expect(disk.recordings).toHaveLength(1);
+});
+
+test('a message that was left unsent goes to its station from the menu', async () => {
+  await recordMessage({ name: 'Ράδιο Α', stationEmail: 'studio@radio.example' });
+  await press('Stop');
+  await press('Back');
+  await press('Recordings', 'tab');
+  await choose('Voice message', 'Send to station');
+  await eventually(() =>
+    expect(otherApps.drafts).toMatchObject([
+      {
+        recipients: ['studio@radio.example'],
+        subject: 'Voice message for Ράδιο Α',
+        attachments: [{ name: 'Voice message.m4a', size: 7 }],
+      },
+    ]),
+  );
+});
+
+describe('after a voice message', () => {
+  test('the review offers to resume the radio', async () => {
+    await recordMessage();
+    await press('Resume radio');
+    await hears('radio');
+    await press('Back');
+    await sees('Top stations');
+    expect(screen.queryByText('Resume radio')).toBeNull();
+  });
+
+  test('leaving silences the clip, and offers it again', async () => {
+    audioSystem.fileSeconds = 100;
+    await recordMessage();
+    await press(/^Play Voice message/);
+    await hears('m4a');
+    await press('Back');
+    await hears();
+    await sees('Ράδιο Α is paused');
+    await press('Resume radio');
+    await hears('radio');
+  });
+});
+
+test('a recording recovered after a kill says what was kept, until that is dismissed', async () => {
+  installVersion1Recordings();
+  await startServers({ stations: { a: {} } });
+  await launchApp();
+  const notice = /^The app closed during the recording “Ράδιο Α”\. Saved the first 0:\d\d to Rec/;
+  await sees(notice);
+  await eventually(() => expect(screen.queryByText(notice)).toBeNull());
+  await press('Recordings', 'tab');
+  await sees(notice);
+  await press('Close');
+  await eventually(() => expect(screen.queryByText(notice)).toBeNull());
+});
+
+test('a failed write says how much was kept', async () => {
+  await listenTo();
+  await press('Open Now Playing');
+  await press('Record');
+  const written = () => disk.read(disk.uri('documents', 'recordings', disk.recordings[0]));
+  await eventually(() => expect(written().length).toBeGreaterThan(0));
+  disk.isFull = true;
+  await sees(/^Recording stopped because storage may be full\. Saved the first 0:0\d to Rec/);
 });

@@ -20,6 +20,11 @@ export function installVersion1Recordings() {
   copyFileSync(join(__dirname, '../../../data/standin/tune-128.aac'), fileEnding('03.aac'));
 }
 
+/** Gives the first of them, an hour's MP3, a file. */
+export function installLongBroadcast() {
+  writeFileSync(fileEnding('01.mp3'), 'a show');
+}
+
 export function installVersion1Unlock() {
   for (const [key, value] of Object.entries(unlock.keychain)) keychain.set(key, value);
   for (const entry of Object.entries(unlock.settings)) createMMKV({ id: 'settings' }).set(...entry);

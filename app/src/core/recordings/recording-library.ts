@@ -20,10 +20,18 @@ interface NewRecording extends Pick<Recording, 'kind' | 'title'> {
   durationSec?: number;
 }
 
+/** A recording that a killed app left unfinished. `saved` is absent if it held no sound. */
+export interface Recovery {
+  title: string;
+  saved?: StoredRecording;
+}
+
 interface RecordingsState {
   status: 'loading' | 'ready' | 'failed';
   /** The saved ones, newest first. */
   entries: readonly StoredRecording[];
+  /** Found at this start, until the listener has seen them. */
+  recoveries?: readonly Recovery[];
 }
 
 export class MissingFileError extends Error {}
@@ -106,6 +114,10 @@ export class RecordingLibrary {
     this.show((entries) => entries.filter(({ id }) => id !== recording.id));
   }
 
+  dismissRecoveries(): void {
+    this.store.setState({ recoveries: undefined });
+  }
+
   /** Rejects with a MissingFileError if the file is gone, as `fileToSend` does. */
   async playableUri(recording: Recording): Promise<string> {
     return this.folder.uri(await this.existingFile(recording));
@@ -139,12 +151,18 @@ export class RecordingLibrary {
     for (const recording of unfinished) {
       try {
         if (recording.state === 'failed') await this.erase(recording);
-        else await this.finish(recording, await this.secondsIn(recording));
+        else await this.salvage(recording);
       } catch (error) {
         // It is left as it is, for the next start to try again.
         logFailure('Recovering a recording', error);
       }
     }
+  }
+
+  private async salvage(recording: StoredRecording): Promise<void> {
+    const saved = await this.finish(recording, await this.secondsIn(recording));
+    const { recoveries = [] } = this.store.getState();
+    this.store.setState({ recoveries: [...recoveries, { title: recording.title, saved }] });
   }
 
   private async secondsIn({ kind, filePath, durationSec }: Recording): Promise<number> {

@@ -6,6 +6,7 @@ import {
 } from 'expo-audio';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
+import type { RecordingGuard } from './recording-guard';
 import type { RecordingLibrary, StoredRecording } from './recording-library';
 import type { AudioFolder } from './audio-folder';
 import { applyAudioMode } from '@/core/platform/audio-mode';
@@ -23,10 +24,11 @@ interface VoiceState {
   seconds: number;
 }
 
-/** `just-allowed`: the permission question took the finger off the button, so nothing began. */
-export type VoiceProblem = 'denied' | 'just-allowed' | 'too-short' | 'failed';
+/** `just-allowed`: a question took the finger off the button, so nothing began. */
+export type VoiceProblem = 'denied' | 'broadcast-kept' | 'just-allowed' | 'too-short' | 'failed';
 
 interface Ports {
+  recordingGuard: Pick<RecordingGuard, 'isRecording' | 'ask'>;
   recordingLibrary: Pick<RecordingLibrary, 'begin' | 'finish'>;
   audioFolder: Pick<AudioFolder, 'adopt'>;
   soundFocus: SoundFocus;
@@ -49,15 +51,25 @@ export class VoiceRecorder {
       if (!(await getRecordingPermissionsAsync()).granted) {
         return (await requestRecordingPermissionsAsync()).granted ? 'just-allowed' : 'denied';
       }
+      const { recordingGuard, recordingLibrary, audioFolder } = this.ports;
+      if (recordingGuard.isRecording) {
+        return await new Promise((resolve) =>
+          recordingGuard.ask(
+            () => resolve('just-allowed'),
+            () => resolve('broadcast-kept'),
+          ),
+        );
+      }
       const { uri, seconds } = await this.listen();
       if (seconds < MIN_SECONDS) return 'too-short';
 
-      const { recordingLibrary, audioFolder } = this.ports;
       const durationSec = Math.min(MAX_VOICE_SECONDS, Math.round(seconds));
       const details = { title, station, durationSec, extension: VOICE_EXTENSION };
       const begun = await recordingLibrary.begin({ kind: 'voice', ...details });
-      await audioFolder.adopt(uri, begun.filePath);
-      return (await recordingLibrary.finish(begun, durationSec)) ?? 'failed';
+      const keptSeconds = await audioFolder
+        .adopt(uri, begun.filePath)
+        .then(() => durationSec, logged('Saving a voice message', 0));
+      return (await recordingLibrary.finish(begun, keptSeconds)) ?? 'failed';
     } catch (error) {
       logFailure('Recording a voice message', error);
       return 'failed';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { stopMessage } from '@/core/recordings/stop-message';
+import { recoveryMessage, stopMessage } from '@/core/recordings/stop-message';
 import { useServices } from '@/core/use-services';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
@@ -12,6 +12,16 @@ import { useAppTheme } from '@/theme/theme';
 import { formatDuration } from '@/locales/format-duration';
 import { IconButton } from '@/views/controls/icon-button';
 import { NoticeStrip } from '@/views/controls/notice-strip';
+
+/** What was kept after the app was killed. */
+export function RecoveryStrip(): ReactNode {
+  const { recordingLibrary } = useServices();
+  const recoveries = useStore(recordingLibrary.store, (state) => state.recoveries);
+  const text = useText(recordingsText);
+  if (!recoveries) return null;
+  const dismiss = (): void => recordingLibrary.dismissRecoveries();
+  return <NoticeStrip text={recoveryMessage(recoveries, text)} onDismiss={dismiss} />;
+}
 
 /** The recording under way, or why the last one ended by itself. */
 export function RecorderStrip(): ReactNode {

@@ -8,31 +8,38 @@ import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { recordingsText } from '@/locales/recordings';
 import { useText } from '@/locales/use-text';
-import { ConfirmDialog } from '@/views/controls/confirm-dialog';
+import { voiceText } from '@/locales/voice';
 import { EmptyState, LoadingState } from '@/views/controls/empty-state';
 import { IconButton } from '@/views/controls/icon-button';
-import { RecordingRow } from '@/views/recordings/recording-row';
+import { useMenu } from '@/views/controls/use-menu';
 import { Screen } from '@/views/frame/screen';
+import { DeleteQuestion } from '@/views/recordings/delete-question';
+import { RecordingRow } from '@/views/recordings/recording-row';
 import { useRecordingActions } from '@/views/recordings/use-recording-actions';
-import { RecorderStrip } from './recorder-strip';
+import { useVoiceMail } from '@/views/recordings/use-voice-mail';
+import { RecorderStrip, RecoveryStrip } from './recorder-strip';
 import { RenameDialog } from './rename-dialog';
-import { useMenu } from './use-menu';
 
 export function RecordingsScreen(): ReactNode {
   const { status, entries } = useStore(useServices().recordingLibrary.store);
-  const { share, remove } = useRecordingActions();
+  const { share } = useRecordingActions();
+  const mail = useVoiceMail();
   const showMenu = useMenu();
   const title = useText(commonText).recordings;
   const text = useText(recordingsText);
+  const { sendToStation } = useText(voiceText);
   const [renaming, setRenaming] = useState<StoredRecording>();
   const [deleting, setDeleting] = useState<StoredRecording>();
 
-  const openMenu = (recording: StoredRecording): void =>
+  const openMenu = (recording: StoredRecording): void => {
+    const send = { label: sendToStation, run: () => mail.sendToStation(recording) };
     showMenu(recording.title, [
+      ...(recording.kind === 'voice' ? [send] : []),
       { label: text.rename, run: () => setRenaming(recording) },
       { label: text.share, run: () => void share(recording) },
       { label: text.delete, run: () => setDeleting(recording), isDestructive: true },
     ]);
+  };
   const placeholder = {
     loading: <LoadingState />,
     failed: <EmptyState text={text.loadFailed} />,
@@ -41,6 +48,7 @@ export function RecordingsScreen(): ReactNode {
 
   return (
     <Screen kind="tab" title={title}>
+      <RecoveryStrip />
       <RecorderStrip />
       <FlashList
         data={entries}
@@ -58,19 +66,9 @@ export function RecordingsScreen(): ReactNode {
           </RecordingRow>
         )}
       />
+      {mail.shareOffer}
       {renaming && <RenameDialog recording={renaming} onClose={() => setRenaming(undefined)} />}
-      {deleting && (
-        <ConfirmDialog
-          title={text.deleteQuestion}
-          message={text.deleteWarning(deleting.title)}
-          confirmLabel={text.delete}
-          onCancel={() => setDeleting(undefined)}
-          onConfirm={() => {
-            setDeleting(undefined);
-            void remove(deleting);
-          }}
-        />
-      )}
+      {deleting && <DeleteQuestion recording={deleting} onClose={() => setDeleting(undefined)} />}
     </Screen>
   );
 }

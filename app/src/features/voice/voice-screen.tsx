@@ -1,4 +1,3 @@
-import type { Station } from '@greek-radio/domain/models/station';
 import lockIcon from '@iconify-icons/ic/round-lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,8 +8,10 @@ import { useText } from '@/locales/use-text';
 import { voiceText } from '@/locales/voice';
 import { READING_COLUMN } from '@/theme/sizes';
 import { EmptyState } from '@/views/controls/empty-state';
+import { NoticeStrip } from '@/views/controls/notice-strip';
 import { goBack } from '@/views/frame/go-back';
 import { Screen } from '@/views/frame/screen';
+import { RadioBreak } from '@/views/recordings/radio-break';
 import { UnlockSheet } from '@/views/recordings/unlock-sheet';
 import { ClipReview } from './clip-review';
 import { RecordPanel } from './record-panel';
@@ -32,33 +33,47 @@ export function VoiceScreen(): ReactNode {
 }
 
 function VoiceMessage(): ReactNode {
-  const { voiceRecorder, recordingLibrary, playback } = useServices();
+  const services = useServices();
+  const { voiceRecorder, recordingLibrary, playback } = services;
+  const [radioBreak] = useState(() => new RadioBreak(services));
   const text = useText(voiceText);
   const [problem, setProblem] = useState<VoiceProblem>();
-  const [take, setTake] = useState<{ id: string; station?: Station }>();
+  const [clipId, setClipId] = useState<string>();
   const clip = useStore(recordingLibrary.store, ({ entries }) =>
-    entries.find(({ id }) => id === take?.id),
+    entries.find(({ id }) => id === clipId),
   );
   // Leaving ends the message, which is saved like any other.
   useEffect(() => voiceRecorder.stop, [voiceRecorder]);
+  useEffect(() => () => radioBreak.end(), [radioBreak]);
 
   const record = async (): Promise<void> => {
     const { station } = playback.store.getState();
     setProblem(undefined);
+    radioBreak.begin();
     const result = await voiceRecorder.record(text.title, station);
     if (typeof result === 'string') setProblem(result);
-    else setTake({ id: result.id, station });
+    else setClipId(result.id);
   };
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
       {clip ? (
-        <ClipReview clip={clip} station={take?.station} />
+        <>
+          <ResumeStrip radioBreak={radioBreak} />
+          <ClipReview clip={clip} />
+        </>
       ) : (
         <RecordPanel problem={problem} onStart={() => void record()} />
       )}
     </ScrollView>
   );
+}
+
+function ResumeStrip({ radioBreak }: { radioBreak: RadioBreak }): ReactNode {
+  // The offer depends on the radio's state.
+  useStore(useServices().playback.store);
+  const offer = radioBreak.offer();
+  return offer && <NoticeStrip {...offer} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,6 +16,7 @@ import { PillButton } from '@/views/controls/pill-button';
 import { RecordingMark } from '@/views/recordings/recording-mark';
 import { StationEmblem } from '@/views/stations/station-emblem';
 import { trackLine } from '@/views/stations/track-line';
+import { RecordingControls } from './recording-controls';
 import { usePlaybackStatus } from './use-playback';
 import { useTransportButtons } from './use-transport-buttons';
 
@@ -31,19 +32,37 @@ function useExpandPlayer(): () => void {
   };
 }
 
-/** Hidden until there is a station. */
+/** Shows the recording that has the sound, else the station. Hidden with neither. */
 export function MiniPlayer(): ReactNode {
-  const station = useStore(useServices().playback.store, (state) => state.station);
+  const { playback, recordingLibrary, recordingPlayer } = useServices();
+  const station = useStore(playback.store, (state) => state.station);
+  const recordingId = useStore(recordingPlayer.store, (state) => state.id);
+  const recording = useStore(recordingLibrary.store, ({ entries }) =>
+    entries.find(({ id }) => id === recordingId),
+  );
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
-  const expandPlayer = useExpandPlayer();
-  if (!station) return null;
+  if (!station && !recording) return null;
 
-  // On a narrow phone the five controls need the whole width, so the artwork joins the text.
   const isOneRow = height < SHORT_SCREEN || width >= 700;
-  const hasLargeArtwork = !isOneRow && width >= CONTROLS_WIDTH + 88 + 2 * SCREEN_MARGIN;
   return (
     <View testID="mini-player" style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+      {recording ? (
+        <RecordingControls recording={recording} isOneRow={isOneRow} />
+      ) : (
+        station && <Radio station={station} isOneRow={isOneRow} />
+      )}
+    </View>
+  );
+}
+
+function Radio({ station, isOneRow }: { station: Station; isOneRow: boolean }): ReactNode {
+  const { width } = useWindowDimensions();
+  const expandPlayer = useExpandPlayer();
+  // On a narrow phone the five controls need the whole width, so the artwork joins the text.
+  const hasLargeArtwork = !isOneRow && width >= CONTROLS_WIDTH + 88 + 2 * SCREEN_MARGIN;
+  return (
+    <>
       {hasLargeArtwork && (
         <Pressable accessible={false} tabIndex={-1} onPress={expandPlayer}>
           <StationEmblem station={station} size={88} />
@@ -55,7 +74,7 @@ export function MiniPlayer(): ReactNode {
           <Controls station={station} />
         </View>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -5,11 +5,13 @@ import { radioBreakText } from '@/locales/radio-break';
 /** A pause of the radio for a video or a voice message, which ends with an offer to resume. */
 export class RadioBreak {
   private wasRadioOn = false;
+  private withdrawOffer?: () => void;
 
   constructor(private readonly services: Pick<Services, 'playback' | 'settings' | 'toasts'>) {}
 
   /** Call it just before taking the sound. */
   begin(): void {
+    this.withdrawOffer?.();
     this.wasRadioOn ||= wantsSound(this.services.playback.store.getState().phase);
   }
 
@@ -22,17 +24,22 @@ export class RadioBreak {
     return { text: paused(station.name), action: { label: resume, run: () => playback.resume() } };
   }
 
-  /** Shows the offer, for as long as the radio stays as it is. */
+  /** Shows the offer, and again after each further break, until the radio changes. */
   end(): void {
     const { playback, toasts } = this.services;
     const offer = this.offer();
-    this.wasRadioOn = false;
+    this.withdrawOffer?.();
+    this.wasRadioOn = offer !== undefined;
     if (!offer) return;
     toasts.show(offer);
     const stopWatching = playback.store.subscribe((now, before) => {
       if (now.phase === before.phase) return;
+      this.wasRadioOn = false;
+      this.withdrawOffer?.();
+    });
+    this.withdrawOffer = () => {
       stopWatching();
       if (toasts.store.getState().toast === offer) toasts.dismiss();
-    });
+    };
   }
 }

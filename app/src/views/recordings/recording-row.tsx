@@ -11,18 +11,9 @@ import { useText } from '@/locales/use-text';
 import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { formatDuration } from '@/locales/format-duration';
 import { Icon } from '@/views/controls/icon';
+import { dateOf, lengthOf } from './recording-facts';
 import { useRecordingActions } from './use-recording-actions';
-
-const DATE_PARTS = {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-  hour12: false,
-} as const;
 
 interface Props extends PropsWithChildren {
   recording: StoredRecording;
@@ -30,22 +21,24 @@ interface Props extends PropsWithChildren {
 
 /** The whole row plays and pauses. Children, such as a menu button, go at its end. */
 export function RecordingRow({ recording, children }: Props): ReactNode {
-  const { id, kind, title, stationName, createdAt, durationSec } = recording;
+  const { id, kind, title, stationName } = recording;
   const { recordingPlayer } = useServices();
-  const loaded = useStore(recordingPlayer.store, (state) => (state.id === id ? state : undefined));
+  const inPlayer = useStore(recordingPlayer.store, (state) =>
+    (state.id ?? state.setAsideId) === id ? state : undefined,
+  );
+  const keptPlace = useStore(recordingPlayer.places.store, (places) => places[id]);
   const { toggle } = useRecordingActions();
   const { colors } = useAppTheme();
   const text = useText(recordingsText);
 
   const muted = { color: colors.onSurfaceVariant };
   const source = [text.kinds[kind], stationName].filter((part) => part && part !== title);
-  const date = new Date(createdAt).toLocaleString(text.dateLocale, DATE_PARTS);
-  const position = loaded ? `${formatDuration(Math.min(loaded.seconds, durationSec))} / ` : '';
-  const length = position + formatDuration(durationSec);
-  const label = (loaded?.isPlaying ? text.pause : text.play)(title);
+  const date = dateOf(recording, text);
+  const length = lengthOf(recording, inPlayer?.seconds ?? keptPlace);
+  const label = (inPlayer?.isPlaying ? text.pause : text.play)(title);
 
   return (
-    <View style={[styles.row, loaded && { backgroundColor: colors.surfaceContainer }]}>
+    <View style={[styles.row, inPlayer?.id === id && { backgroundColor: colors.surfaceContainer }]}>
       <Pressable
         role="button"
         aria-label={[label, ...source, date, length].join(', ')}
@@ -71,7 +64,7 @@ export function RecordingRow({ recording, children }: Props): ReactNode {
           </View>
         </View>
         <View style={[styles.pill, { backgroundColor: colors.primary }]}>
-          <Icon glyph={loaded?.isPlaying ? pauseIcon : playIcon} color={colors.onPrimary} />
+          <Icon glyph={inPlayer?.isPlaying ? pauseIcon : playIcon} color={colors.onPrimary} />
         </View>
       </Pressable>
       {children}

@@ -27,7 +27,7 @@ export function useRecordingActions(): Record<'toggle' | 'share' | 'remove', Act
       shareFile(await recordingLibrary.fileToSend(recording), recording.title),
     ),
     remove: reporting('Deleting a recording', text.deleteFailed, async (recording) => {
-      if (recordingPlayer.store.getState().id === recording.id) recordingPlayer.stop();
+      recordingPlayer.forget(recording.id);
       await recordingLibrary.remove(recording);
     }),
   };
