@@ -17,6 +17,14 @@ interface FavouritesState {
   entries: readonly FavouriteStation[];
 }
 
+function withPlaced(
+  entries: readonly FavouriteStation[],
+  entry: FavouriteStation,
+): FavouriteStation[] {
+  const others = entries.filter(({ stationId }) => stationId !== entry.stationId);
+  return [...others.slice(0, entry.position), entry, ...others.slice(entry.position)];
+}
+
 /** Changes show at once. Each rejects, and is taken back, if it can't be saved. */
 export class Favourites {
   readonly store = createStore<FavouritesState>(() => ({ status: 'loading', entries: [] }));
@@ -41,9 +49,13 @@ export class Favourites {
 
   /** Puts a removed favourite back in its place. */
   restore(entry: FavouriteStation): Promise<void> {
+    return this.change((entries) => withPlaced(entries, entry));
+  }
+
+  move(stationId: string, position: number): Promise<void> {
     return this.change((entries) => {
-      const others = entries.filter(({ stationId }) => stationId !== entry.stationId);
-      return [...others.slice(0, entry.position), entry, ...others.slice(entry.position)];
+      const moved = entries.find((entry) => entry.stationId === stationId);
+      return moved ? withPlaced(entries, { ...moved, position }) : [...entries];
     });
   }
 

@@ -71,7 +71,6 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <SectionHeading>{text.favourites}</SectionHeading>
             <FavouritesRow tileSize={Math.round(tileSize * 0.85)} />
             <Top50Card onPress={() => router.navigate('/top-50')} />
             <SectionHeading>{text.topStations}</SectionHeading>

@@ -43,6 +43,17 @@ export const StationTile = memo(function StationTile({ station, list, size }: Pr
   );
 });
 
+/** Unseen, and as tall as the tallest tile of this size, at any text size. */
+export function TileStrut({ size }: Pick<Props, 'size'>): ReactNode {
+  return (
+    <View aria-hidden style={[styles.tile, styles.strut, { paddingTop: size }]}>
+      <Text variant="labelLarge" numberOfLines={2} style={[styles.name, { width: size }]}>
+        {'\u00a0\n\u00a0'}
+      </Text>
+    </View>
+  );
+}
+
 /** Its target reaches out past the tile's corner, to leave the tile to the tap that plays. */
 function Heart({ station }: { station: Station }): ReactNode {
   const { colors } = useAppTheme();
@@ -70,6 +81,7 @@ export const HEART_REACH = 12;
 
 const styles = StyleSheet.create({
   tile: { marginTop: HEART_REACH },
+  strut: { width: 0, overflow: 'hidden' },
   pressed: { opacity: 0.6 },
   name: { marginTop: 6, letterSpacing: 0 },
   badge: {

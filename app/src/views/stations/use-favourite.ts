@@ -15,29 +15,36 @@ interface Heart {
   toggle(): void;
 }
 
-/** A station's heart. Removing offers Undo, and a failed save is shown. */
+/** Shows a change that could not be saved. `Favourites` logs its cause. */
+export function useSaveFavourites(): (change: Promise<void>) => Promise<void> {
+  const { favourites, toasts } = useServices();
+  const { favouriteNotSaved } = useText(commonText);
+  const { favouritesFailed } = useText(homeText);
+  return (change) =>
+    change.catch(() => {
+      const neverOpened = favourites.store.getState().status === 'failed';
+      toasts.show({ text: neverOpened ? favouritesFailed : favouriteNotSaved });
+    });
+}
+
+/** A station's heart. Removing offers Undo. */
 export function useFavourite(station: Station): Heart {
   const { favourites, toasts } = useServices();
   const text = useText(commonText);
-  const { favouritesFailed } = useText(homeText);
+  const save = useSaveFavourites();
   const isFavourite = useStore(favourites.store, ({ entries }) =>
     entries.some(({ stationId }) => stationId === station.id),
   );
-  const save = (change: Promise<void>): void =>
-    void change.catch(() => {
-      const neverOpened = favourites.store.getState().status === 'failed';
-      toasts.show({ text: neverOpened ? favouritesFailed : text.favouriteNotSaved });
-    });
 
   const toggle = (): void => {
     const entry = favourites.store
       .getState()
       .entries.find(({ stationId }) => stationId === station.id);
-    if (!entry) return save(favourites.add(station));
-    save(favourites.remove(station.id));
+    if (!entry) return void save(favourites.add(station));
+    void save(favourites.remove(station.id));
     toasts.show({
       text: text.favouriteRemoved(station.name),
-      action: { label: text.undo, run: () => save(favourites.restore(entry)) },
+      action: { label: text.undo, run: () => void save(favourites.restore(entry)) },
     });
   };
 

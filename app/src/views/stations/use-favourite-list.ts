@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { StationList } from '@/core/radio/playback-state';
+import { useServices } from '@/core/use-services';
+import { homeText } from '@/locales/home';
+import { useText } from '@/locales/use-text';
+
+interface FavouriteList {
+  list: StationList;
+  /** What to say in place of an empty list. Undefined while it loads. */
+  whyEmpty?: string;
+}
+
+export function useFavouriteList(): FavouriteList {
+  const { status, entries } = useStore(useServices().favourites.store);
+  const text = useText(homeText);
+  const list = useMemo(
+    () => ({ id: 'favourites', stations: entries.map(({ station }) => station) }),
+    [entries],
+  );
+  const reasons = { loading: undefined, ready: text.noFavourites, failed: text.favouritesFailed };
+  return { list, whyEmpty: reasons[status] };
+}
