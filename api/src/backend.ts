@@ -33,6 +33,7 @@ export async function startBackend(settings: Settings, options: BackendOptions):
   const stations = await loadStations(settings.stationsFile, log);
   const watcher = new TitleWatcher(stations, {
     maxKbps: settings.watchMaxKbps,
+    contact: settings.watchContact,
     timing: options.watchTiming,
     onNoStationReachable: options.onNoStationReachable,
   });

@@ -31,14 +31,17 @@ export async function readJsonList<T>(
 
   const byId = new Map<unknown, T>();
   const problems: string[] = [];
+  const ignored: string[] = [];
   await inSlices(entries.entries(), ([index, entry]) => {
     const parsed = parseEntry(schema, entry);
+    const place = (): string => `entry ${index + 1}${nameOf(entry, idField)}`;
     if (parsed.ok && !byId.has(parsed.value[idField])) {
       byId.set(parsed.value[idField], parsed.value);
+      for (const field of parsed.ignored) ignored.push(`${place()}: ignored ${field}`);
       return;
     }
     const problem = parsed.ok ? `an earlier entry has the same ${idField}` : parsed.problem;
-    problems.push(`entry ${index + 1}${nameOf(entry, idField)}: ${problem}`);
+    problems.push(`${place()}: ${problem}`);
   });
 
   if (byId.size === 0 && problems.length > 0) {
@@ -47,6 +50,10 @@ export async function readJsonList<T>(
   for (const problem of problems.slice(0, MAX_PROBLEMS_NAMED)) log(`${file}: skipped ${problem}`);
   if (problems.length > MAX_PROBLEMS_NAMED) {
     log(`${file}: skipped ${problems.length - MAX_PROBLEMS_NAMED} more entries`);
+  }
+  for (const field of ignored.slice(0, MAX_PROBLEMS_NAMED)) log(`${file}: ${field}`);
+  if (ignored.length > MAX_PROBLEMS_NAMED) {
+    log(`${file}: ignored ${ignored.length - MAX_PROBLEMS_NAMED} more fields`);
   }
   return [...byId.values()];
 }

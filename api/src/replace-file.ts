@@ -1,7 +1,7 @@
 import { open, readdir, realpath, rename, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
-function undefinedIfMissing(error: NodeJS.ErrnoException): undefined {
+export function undefinedIfMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
@@ -11,7 +11,10 @@ function undefinedIfMissing(error: NodeJS.ErrnoException): undefined {
  *
  * write-file-atomic would not do: it takes a full disk's short write for a whole one.
  */
-export async function replaceFile(file: string, content: string | Iterable<string>): Promise<void> {
+export async function replaceFile(
+  file: string,
+  content: string | Iterable<string | Uint8Array>,
+): Promise<void> {
   const target = (await realpath(file).catch(undefinedIfMissing)) ?? file;
   const existing = await stat(target).catch(undefinedIfMissing);
   const unfinished = `${target}.${process.pid}.unfinished`;
