@@ -16,7 +16,7 @@ async function load(t: TestContext, content: string | Buffer) {
 
 test('every bundled station is valid', async () => {
   const read = (name: string) => loadStations(join(BUNDLED_DATA, name), assert.fail);
-  assert.equal((await read('greek-stations.json')).length, 547);
+  assert.equal((await read('greek-stations.json')).length, 575);
   assert.ok((await read('world-stations.json')).length > 0);
 });
 

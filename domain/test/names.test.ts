@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import greekStations from '../../data/greek-stations.json';
 import worldStations from '../../data/world-stations.json';
-import { genreName, placeName } from '../src/names';
+import { countryName, genreName, placeName } from '../src/names';
 
-const stations: { genres: string[]; city?: string; region?: string }[] = [
+const stations: { country: string; genres: string[]; city?: string; region?: string }[] = [
   ...greekStations,
   ...worldStations,
 ];
@@ -24,12 +24,18 @@ test('every bundled genre has a Greek name', () => {
   }
 });
 
+test('every bundled country has a Greek name', () => {
+  for (const code of new Set(stations.map(({ country }) => country))) {
+    assert.match(countryName(code, 'el'), /\p{Script=Greek}/u);
+  }
+});
+
 test('names are translated, not transliterated', () => {
   assert.equal(placeName('Κέρκυρα', 'en'), 'Corfu');
   assert.equal(genreName('news', 'el'), 'Ειδήσεις');
 });
 
 test('an unknown name stays as it is', () => {
-  assert.equal(placeName('Melbourne', 'el'), 'Melbourne');
+  assert.equal(placeName('Atlantis', 'el'), 'Atlantis');
   assert.equal(genreName('constructor', 'en'), 'constructor');
 });

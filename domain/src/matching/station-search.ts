@@ -1,13 +1,7 @@
 import type { Station } from '../models/station';
-import { Spelling } from './spelling';
 import { Fit, StationIndex } from './station-index';
 import { readStationQuery, type QueryWord } from './station-query';
-import { isFrequency, neighbourRuns } from './station-words';
-
-/** A query's word, with how it fits each station. */
-interface FittedWord extends QueryWord {
-  fits: Uint8Array;
-}
+import { isFrequency } from './station-words';
 
 interface Match {
   station: Station;
@@ -22,7 +16,6 @@ interface Match {
 export class StationSearch {
   private readonly stations: readonly Station[];
   private readonly index = new StationIndex();
-  private indexed = 0;
 
   /** Nothing is indexed yet. */
   constructor(stations: readonly Station[]) {
@@ -34,11 +27,9 @@ export class StationSearch {
    * responsive does this in slices; a search indexes whatever is left.
    */
   build(count = Infinity): boolean {
-    for (const station of this.stations.slice(this.indexed, this.indexed + count)) {
-      this.index.add(station, this.indexed);
-      this.indexed += 1;
-    }
-    return this.indexed === this.stations.length;
+    const { index, stations } = this;
+    for (const station of stations.slice(index.size, index.size + count)) index.add(station);
+    return index.size === stations.length;
   }
 
   /** The catalogue's stations, then the world's. Among equal fits, the ranked ones lead. */
@@ -66,53 +57,44 @@ export class StationSearch {
     }));
     const isPhrase = words.filter(({ isNeeded }) => isNeeded).length > 1;
     return this.matches(words).some(({ worst, best }) =>
-      best === Fit.headOfName ? worst >= Fit.detail : isPhrase && worst === Fit.name,
+      best >= Fit.otherFormOfHead ? worst >= Fit.detail : isPhrase && worst === Fit.name,
     );
   }
 
-  private matches(query: QueryWord[]): Match[] {
-    const words = this.fit(query);
-    const found = this.satisfying(words);
+  private matches(words: QueryWord[]): Match[] {
+    this.build();
+    const all = this.index.fits(words);
+    const needed = all.filter((_, place) => words[place]?.isNeeded);
+    const found = this.satisfying(needed, all);
     if (found.some(({ station }) => station.source !== 'world')) return found;
+
     // The catalogue lacks many frequencies, and a station has another in each town that relays it.
-    const rest = words.filter(({ folded }) => !isFrequency(folded));
-    if (rest.length === words.length) return found;
-    return this.satisfying(rest)
+    const frequencies = all.filter((_, place) => isFrequency(words[place]?.folded ?? ''));
+    if (frequencies.length === 0) return found;
+    const rest = needed.filter((fits) => !frequencies.includes(fits));
+    return this.satisfying(rest, all)
       .filter(({ station, best }) => station.source !== 'world' && best >= Fit.name)
       .concat(found);
   }
 
-  private fit(query: QueryWord[]): FittedWord[] {
-    this.build();
-    const words = query.map((word) => ({ ...word, fits: new Uint8Array(this.stations.length) }));
-    for (const { folded, spelling, fits } of words) {
-      this.index.match(spelling, fits);
-      this.index.matchStem(folded, fits);
-    }
-    for (const [from, to] of neighbourRuns(words.length)) {
-      const run = words.slice(from, to);
-      const joined = new Spelling(run.map(({ folded }) => folded).join(' '), { unfinished: true });
-      for (const { fits } of run) this.index.match(joined, fits);
-    }
-    return words;
-  }
-
-  /** The stations that every needed word fits, in the list's order. */
-  private satisfying(words: FittedWord[]): Match[] {
+  /** The stations that every needed word fits. Plain loops, since iterators are slow with no JIT. */
+  private satisfying(needed: Uint8Array[], all: Uint8Array[]): Match[] {
     const found: Match[] = [];
-    const firstNeeded = words.find(({ isNeeded }) => isNeeded);
-    firstNeeded?.fits.forEach((first, position) => {
-      if (first === Fit.none) return;
-      const station = this.stations[position] as Station;
-      const match = { station, worst: first, best: first, total: 0 };
-      for (const { fits, isNeeded } of words) {
-        const fit = fits[position] ?? Fit.none;
-        match.total += fit;
-        if (isNeeded && fit < match.worst) match.worst = fit;
-        if (isNeeded && fit > match.best) match.best = fit;
+    const [first = []] = needed;
+    for (let position = 0, count = first.length; position < count; position += 1) {
+      if (first[position] === 0) continue;
+      let worst = first[position] as number;
+      let best = worst;
+      for (let word = 1; worst > 0 && word < needed.length; word += 1) {
+        const fit = needed[word]?.[position] as number;
+        if (fit < worst) worst = fit;
+        if (fit > best) best = fit;
       }
-      if (match.worst !== Fit.none) found.push(match);
-    });
+      if (worst === 0) continue;
+      let total = 0;
+      for (let word = 0; word < all.length; word += 1) total += all[word]?.[position] as number;
+      found.push({ station: this.stations[position] as Station, worst, best, total });
+    }
     return found;
   }
 }
@@ -120,5 +102,5 @@ export class StationSearch {
 /** Higher comes first. Each part outweighs all that follow it. */
 function standingOf({ station: { source, rank }, worst, total }: Match): number {
   const home = source === 'world' ? 0 : 10_000;
-  return home + Math.min(worst, Fit.name) * 1000 + (rank ? 100 + 1 / rank : total);
+  return home + Math.min(worst, Fit.otherFormOfName) * 1000 + (rank ? 100 + 1 / rank : total);
 }

@@ -6,6 +6,7 @@ const REGIONS: Names[] = [
   { en: 'Central Macedonia', el: 'Κεντρική Μακεδονία' },
   { en: 'Crete', el: 'Κρήτη' },
   { en: 'Cyprus', el: 'Κύπρος' },
+  { en: 'Diaspora', el: 'Ομογένεια', also: 'Ομογενειακά Εξωτερικό Greek Ελληνικά' },
   { en: 'Eastern Macedonia and Thrace', el: 'Ανατολική Μακεδονία και Θράκη' },
   { en: 'Epirus', el: 'Ήπειρος' },
   { en: 'Ionian Islands', el: 'Ιόνια Νησιά', also: 'Επτάνησα' },
@@ -110,4 +111,19 @@ const TOWNS: Names[] = [
   { en: 'Zakynthos', el: 'Ζάκυνθος', also: 'Τζάντε Zante' },
 ];
 
-export const PLACES: readonly Names[] = [...REGIONS, ...TOWNS];
+const ABROAD: Names[] = [
+  { en: 'Adelaide', el: 'Αδελαΐδα' },
+  { en: 'Boston', el: 'Βοστώνη' },
+  { en: 'Florida', el: 'Φλόριντα' },
+  { en: 'Johannesburg', el: 'Γιοχάνεσμπουργκ' },
+  { en: 'London', el: 'Λονδίνο' },
+  { en: 'Melbourne', el: 'Μελβούρνη' },
+  { en: 'Montreal', el: 'Μόντρεαλ' },
+  { en: 'New York', el: 'Νέα Υόρκη' },
+  { en: 'Perth', el: 'Περθ' },
+  { en: 'Stockholm', el: 'Στοκχόλμη' },
+  { en: 'Sydney', el: 'Σίδνεϊ' },
+  { en: 'Toronto', el: 'Τορόντο' },
+];
+
+export const PLACES: readonly Names[] = [...REGIONS, ...TOWNS, ...ABROAD];

@@ -4,6 +4,7 @@ import greekStations from '../../../data/greek-stations.json';
 import worldStations from '../../../data/world-stations.json';
 import { StationSearch } from '../../src/matching/station-search';
 import type { Station } from '../../src/models/station';
+import others from '../cases/station-queries-more.json';
 import wellKnown from '../cases/station-queries.json';
 
 const catalogue = greekStations as Station[];
@@ -12,11 +13,15 @@ const stations = new StationSearch([...(worldStations as Station[]), ...[...cata
 const ids = (query: string) => stations.search(query).map(({ id }) => id);
 const names = (query: string) => stations.search(query).map(({ name }) => name);
 
-test('each labelled query has its station among the first five', () => {
-  const missed = Object.entries(wellKnown.queries).flatMap(([id, queries]) =>
-    queries.filter((query) => !ids(query).slice(0, 5).includes(id)),
+const missesOf = ({ queries }: { queries: Record<string, string[]> }) =>
+  Object.entries(queries).flatMap(([id, typed]) =>
+    typed.filter((query) => !ids(query).slice(0, 5).includes(id)),
   );
-  assert.deepEqual(missed, []);
+
+test('each labelled query has its station among the first five', () => {
+  assert.deepEqual(missesOf(wellKnown), []);
+  // No rule turns a name back into the English word that it came from.
+  assert.deepEqual(missesOf(others), ['shock fm']);
 });
 
 test('every station is found by its name, also joined up or with a word for radio', () => {
@@ -61,13 +66,15 @@ test('a town or a style finds the same stations in any of its forms', () => {
     ['λαϊκά', 'λαϊκό', 'laiko', 'λαϊκή μουσική', 'λαικα τραγουδια'],
     ['έντεχνα', 'έντεχνο', 'entexno'],
     ['ρεμπέτικα', 'ρεμπέτικο', 'rempetika'],
+    ['κρητικά', 'κρητικό', 'kritika', 'cretan'],
+    ['ποντιακά', 'ποντιακό', 'pontiaka'],
     ['Ιωάννινα', 'Γιάννενα', 'Ιωαννίνων', 'giannena'],
     ['Θεσσαλονίκη', 'Σαλονίκη', 'Θεσσαλονίκης', 'Θεσ/νίκη', '8essalonikhs'],
     ['Ηράκλειο', 'Ηρακλείου', 'irakliou'],
   ]) {
-    const [first, ...others] = forms.map((form) => ids(form).sort());
+    const [first, ...rest] = forms.map((form) => ids(form).sort());
     assert.ok(first && first.length > 2, forms[0]);
-    others.forEach((found, index) => assert.deepEqual(found, first, forms[index + 1]));
+    rest.forEach((found, index) => assert.deepEqual(found, first, forms[index + 1]));
   }
 });
 
@@ -96,9 +103,9 @@ test('a query names a station by the head of its name, a phrase of it, or its fr
     naming.filter((query) => !stations.namesStation(query)),
     [],
   );
-  const others = ['Βέρτης', 'αγάπη', 'αγάπης', 'Έλλη', 'love me', 'Το κύμα', 'Γιάννενα', ''];
+  const notNaming = ['Βέρτης', 'αγάπη', 'αγάπης', 'Έλλη', 'love me', 'Το κύμα', 'Γιάννενα', ''];
   assert.deepEqual(
-    others.filter((query) => stations.namesStation(query)),
+    notNaming.filter((query) => stations.namesStation(query)),
     [],
   );
 });
@@ -108,4 +115,10 @@ test('the index is built in slices, and a search finishes what is left', () => {
   assert.equal(sliced.build(100), false);
   assert.equal(sliced.search('zenith')[0]?.name, 'Zenith FM 96.4');
   assert.equal(sliced.build(0), true);
+});
+
+test('Home has laika, and the diaspora is found by town and country', () => {
+  assert.ok(stations.search('λαϊκά')[0]?.rank);
+  assert.ok(ids('Λονδίνο').includes('london-greek-radio-103-3'));
+  assert.ok(ids('ομογένεια Αυστραλίας').includes('3xy-radio-hellas'));
 });
