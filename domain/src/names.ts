@@ -1,4 +1,4 @@
-import countries from '../../data/countries.json';
+import countries from '../../data/countries.json' with { type: 'json' };
 import { GENRES } from './names/genres';
 import type { Language, Names } from './names/language';
 import { PLACES } from './names/places';

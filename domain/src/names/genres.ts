@@ -1,4 +1,4 @@
-import worldGenres from '../../../data/world-genres.json';
+import worldGenres from '../../../data/world-genres.json' with { type: 'json' };
 import type { Names } from './language';
 
 export interface Genre extends Names {
