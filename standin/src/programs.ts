@@ -5,6 +5,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const POLL_MS = 25;
 const KEPT_OUTPUT_CHARACTERS = 2000;
 
+/** One listener serves them all, since Node warns of a leak at the eleventh. */
+const everyChild = new Set<ChildProcess>();
+process.once('exit', () => everyChild.forEach((child) => child.kill('SIGKILL')));
+
 /** Child processes that are stopped together, at the latest when this process exits. */
 export class Programs {
   private readonly running = new Map<ChildProcess, Promise<unknown>>();
@@ -22,14 +26,13 @@ export class Programs {
     const note = (text: unknown): void => {
       output = `${output}${text}`.slice(-KEPT_OUTPUT_CHARACTERS);
     };
-    const kill = (): boolean => child.kill('SIGKILL');
     child.on('error', note);
     child.stdin.on('error', note);
     child.stderr.on('data', note);
-    process.once('exit', kill);
+    everyChild.add(child);
 
     const closed = new Promise((resolve) => child.once('close', resolve)).then(() => {
-      process.off('exit', kill);
+      everyChild.delete(child);
       this.running.delete(child);
       this.failure ??= new Error(`${command} stopped: ${output}`);
     });
