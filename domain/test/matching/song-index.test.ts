@@ -52,6 +52,13 @@ const HEARD_AS: Record<string, string[]> = {
   'The Cure|Live': ['Cure - Live', 'The Cure - Live - Remastered 2010'],
   'AC/DC|Intro - Part Two': ['ACDC - Intro - Part Two', 'AC/DC - Intro (Part Two)'],
   'Τρία Αδέρφια|12 Μήνες': ['TRIA ADERFIA - 12 MHNES', 'Τρία Αδέρφια - 03. 12 Μήνες'],
+  'Έλενα Παπαρίζου|Φιέστα': ['Helena Paparizou - Fiesta', 'H. Paparizou - Fiesta'],
+  'Γιώργος Μαζωνάκης|Ώρες Μικρές': [
+    'George Mazonakis - Ores Mikres',
+    'MAZONAKIS GEORGIOS - WRES MIKRES',
+  ],
+  'Κωνσταντίνος Αργυρός|Ελπίδα': ['ΚΩΝ/ΝΟΣ ΑΡΓΥΡΟΣ - ΕΛΠΙΔΑ', 'Kostas Argiros - Elpida'],
+  'Ρέμος|Έλα': ['Αντώνης Ρέμος - Έλα', 'REMOS ANTONIS - ELA'],
   'Μαρινέλλα|Ρόζα (Official Video)': ['Marinela - Roza'],
 };
 
@@ -77,6 +84,8 @@ const NEVER = [
   'Νίκος Οικονομόπουλος - Φύγε',
   'Γιώργος Βέρτης - Φύγε',
   'Νίκος - Φύγε',
+  'George Vertis - Fyge',
+  'Helena - Fiesta',
   'Βερτόπουλος - Φύγε',
   'Άννα Βίσση - Φύγε (Νίκος Βέρτης cover)',
   'Άννα Βίσση - Βέρτης Φύγε',
