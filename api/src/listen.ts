@@ -21,7 +21,8 @@ function explained(error: NodeJS.ErrnoException, host: string, port: number): Er
   switch (error.code) {
     case 'EADDRINUSE':
       return new OperatorError(
-        `Port ${port} is already in use on ${host}. Stop what uses it, or set PORT to another.`,
+        `Port ${port} is already in use on ${host}. Stop what uses it, or set PORT to another. ` +
+          'A second Greek Radio server also needs its own DATA_DIR.',
       );
     case 'EACCES':
       return new OperatorError(`This user may not listen on port ${port}. Set PORT above 1023.`);

@@ -6,7 +6,7 @@ import { toVideoResult } from './video-result';
 import type { Videos } from './videos';
 
 const SEARCH_RESULTS = 10;
-const QUESTIONS = ['q', 'song', 'id'] as const;
+const QUESTIONS = ['q', 'song', 'artist', 'id'] as const;
 
 // The app keeps its own copy, so only a shared cache may answer without asking.
 const LIST_CACHING = 'public, max-age=0, s-maxage=60';
@@ -16,7 +16,7 @@ function readQuestion(query: Record<string, unknown>): [(typeof QUESTIONS)[numbe
   const [name, ...others] = QUESTIONS.filter((known) => query[known] !== undefined);
   const text = name && query[name];
   if (!name || others.length > 0 || typeof text !== 'string') {
-    throw new HttpError(400, 'Give exactly one of q, song and id');
+    throw new HttpError(400, 'Give exactly one of q, song, artist and id');
   }
   if (text.length > MAX_VIDEO_QUESTION_LENGTH) {
     throw new HttpError(400, `${name} is longer than ${MAX_VIDEO_QUESTION_LENGTH} characters`);
@@ -26,24 +26,32 @@ function readQuestion(query: Record<string, unknown>): [(typeof QUESTIONS)[numbe
 
 export async function listRoutes(
   app: FastifyInstance,
-  { library, chart, stationsPlaying }: Videos,
+  { library, chart, songsOnAir, stationsPlaying }: Videos,
 ): Promise<void> {
-  app.get('/videos/top-greece', (_request, reply) =>
-    reply.header('cache-control', LIST_CACHING).send(chart()),
-  );
+  app.get<{ Querystring: { of?: unknown } }>('/videos/top-greece', async (request, reply) => {
+    const { of = 'videos' } = request.query;
+    if (of !== 'videos' && of !== 'songs' && of !== 'on-air') {
+      throw new HttpError(400, 'of must be one of videos, songs and on-air');
+    }
+    reply.header('cache-control', of === 'on-air' ? ON_AIR_CACHING : LIST_CACHING);
+    return of === 'on-air' ? songsOnAir() : (await chart())[of];
+  });
 
   app.get<{ Querystring: Record<string, unknown> }>(
     '/videos/search',
-    (request, reply): VideoResult[] | VideoOnAir[] => {
+    async (request, reply): Promise<VideoResult[] | VideoOnAir[]> => {
       const [question, text] = readQuestion(request.query);
       reply.header('cache-control', question === 'id' ? ON_AIR_CACHING : LIST_CACHING);
       if (question === 'q') return library.current.search(text, SEARCH_RESULTS).map(toVideoResult);
+      if (question === 'artist') {
+        return library.current.byArtist(text, SEARCH_RESULTS).map(toVideoResult);
+      }
       if (question === 'song') {
         const video = library.current.findSong(text);
         return video ? [toVideoResult(video)] : [];
       }
       const video = library.current.get(text);
-      return video ? [{ ...toVideoResult(video), onAir: stationsPlaying(video) }] : [];
+      return video ? [{ ...toVideoResult(video), onAir: await stationsPlaying(video) }] : [];
     },
   );
 }

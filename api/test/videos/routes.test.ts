@@ -45,6 +45,7 @@ test('search is loose and gives ten at most; a song must be that very song', asy
   assert.deepEqual(await ids({ q: '' }), []);
   assert.deepEqual(await ids({ song: 'PENTOZALI - DEIGMA KRITIS [a1R]' }), ['pentozali']);
   assert.deepEqual(await ids({ song: 'Δείγμα Κρήτης - Ερωτόκριτος' }), []);
+  assert.ok((await ids({ artist: 'Άλλος & Deigma Kritis' })).includes('pentozali'));
   assert.deepEqual(await ids({ id: 'ballos' }), ['ballos']);
   assert.deepEqual(await ids({ id: 'constructor' }), []);
 });
@@ -100,7 +101,7 @@ test('a clip that is later removed, or swapped for a link that leads out, is not
   assert.equal(await served(), 'second');
 });
 
-test('a video with no thumbnail gets a drawn one, and an address is passed on', async (t) => {
+test('a video with no thumbnail gets a plain tile, and an address is passed on', async (t) => {
   const address = 'http://127.0.0.1:9/b.jpg';
   const { get } = await serve(t, {
     'videos.json': [entry('a'), entry('b', { thumbnail: address })],

@@ -1,69 +1,104 @@
-import { prepareQuery, prepareText, matchScore } from '@greek-radio/domain/matching/text-match';
-import type { Track } from '@greek-radio/domain/models/now-playing';
-import type { Station } from '@greek-radio/domain/models/station';
-import { CHART_SIZE, type ChartEntry } from '@greek-radio/domain/models/video';
+import { CHART_SIZE, type ChartEntry, type ChartSong } from '@greek-radio/domain/models/video';
+import { inSlices } from '../../in-slices';
 import type { Settings } from '../../settings';
 import { songName, type Library } from '../library/library';
-import type { LibraryEntry } from '../library/library-entry';
 import { toVideoResult } from '../video-result';
+import type { Airplay } from './airplay';
 import { daysBefore } from './athens-days';
-import type { Tallies } from './tallies';
+import type { Song, Songs } from './songs';
+import { Week, type PlayedSong } from './week';
 
-const MAX_SONG_NAME_LENGTH = 200;
+const STATIONS_SHOWN = 5;
 
-/** Counts a title that a station is playing, and tells whether it made a play. */
-export function countTitle(
-  library: Library,
-  tallies: Tallies,
-  { station, track, at }: { station: Station; track: Track; at: number },
-): boolean {
-  if (station.rank === undefined) return false;
-  const video = library.findSong(track.rawTitle);
-  if (video) return tallies.hear(station.id, songName(video), at, true);
-
-  const { artist, title } = track;
-  if (!artist || !title) return false;
-  const song = songName({ artist, title });
-  // "Stoxos FM 104.9 - All day music" is a slogan.
-  const namesStation = matchScore(prepareQuery(station.name), prepareText(song)) > 0;
-  if (namesStation || song.length > MAX_SONG_NAME_LENGTH) return false;
-  return tallies.hear(station.id, song, at, false);
+/** The Top 50's two views of one week. */
+export interface Chart {
+  videos: ChartEntry[];
+  songs: ChartSong[];
+  week: Week;
 }
 
-function playsByVideo(library: Library, week: Map<string, number>): Map<LibraryEntry, number> {
-  const total = new Map<LibraryEntry, number>();
-  for (const [song, plays] of week) {
-    const video = library.named(song);
-    if (video) total.set(video, plays);
-  }
-  return total;
-}
-
-/** The sort is stable, so equal plays keep the library's order of views. */
-const mostPlayed = (library: Library, plays: Map<LibraryEntry, number>): LibraryEntry[] =>
-  library.videos.toSorted((a, b) => (plays.get(b) ?? 0) - (plays.get(a) ?? 0)).slice(0, CHART_SIZE);
-
-export function rankChart(
-  library: Library,
-  tallies: Tallies,
+export async function rankChart(
+  { songs, tallies }: Airplay,
   { order, today }: { order: Settings['chart']; today: string },
-): ChartEntry[] {
-  const plays = playsByVideo(library, tallies.week(today));
-  const entry = (video: LibraryEntry, index: number): ChartEntry => ({
+): Promise<Chart> {
+  const { all, library } = songs;
+  const week = await Week.ending(today, all);
+  const earlier = await Week.ending(daysBefore(today, 1), all);
+  const since = tallies.countedSince(today);
+  const countedSince = since === undefined ? undefined : new Date(since).toISOString();
+  const videos = order === 'views' ? mostViewed(library, week) : videoRows(library, week, earlier);
+  return {
+    videos: videos.map((row) => ({ ...row, countedSince })),
+    songs: (await songRows(songs, week, earlier)).map((row) => ({ ...row, countedSince })),
+    week,
+  };
+}
+
+const placeIn = (chart: PlayedSong[], song: Song): number | undefined =>
+  chart.findIndex((played) => played.song === song) + 1 || undefined;
+
+async function songRows(songs: Songs, week: Week, earlier: Week): Promise<ChartSong[]> {
+  const yesterday = await topSongs(earlier);
+  const rows: ChartSong[] = [];
+  await inSlices(await topSongs(week), ({ song, plays }) =>
+    rows.push({
+      songId: song.id,
+      rank: rows.length + 1,
+      ...(song.video ? toVideoResult(song.video) : songs.bestSpelling(song)),
+      plays,
+      previousRank: placeIn(yesterday, song),
+      days: week.playsByDay(song),
+      stations: week.playsByStation(song).slice(0, STATIONS_SHOWN),
+    }),
+  );
+  return rows;
+}
+
+/** Equal plays go by the number of stations, and then by id, which favours no name. */
+async function topSongs(week: Week): Promise<PlayedSong[]> {
+  const top: (PlayedSong & { stations: number })[] = [];
+  await inSlices(
+    week.played.toSorted((a, b) => b.plays - a.plays),
+    ({ song, plays }) => {
+      if (plays < (top[CHART_SIZE - 1]?.plays ?? 0) || !week.isRealSong(song)) return;
+      top.push({ song, plays, stations: week.playsByStation(song).length });
+    },
+  );
+  return top
+    .sort(
+      (a, b) => b.plays - a.plays || b.stations - a.stations || (a.song.id < b.song.id ? -1 : 1),
+    )
+    .slice(0, CHART_SIZE);
+}
+
+function videoRows(library: Library, week: Week, earlier: Week): ChartEntry[] {
+  const yesterday = topVideos(library, earlier);
+  const played = new Map(topVideos(library, week).map((one) => [one.song.video, one]));
+  const videos = new Set([...played.keys(), ...library.videos.slice(0, CHART_SIZE)]);
+  return [...videos]
+    .filter((video) => video !== undefined)
+    .slice(0, CHART_SIZE)
+    .map((video, index) => {
+      const { song, plays = 0 } = played.get(video) ?? {};
+      const previousRank = song && placeIn(yesterday, song);
+      return { ...toVideoResult(video), rank: index + 1, plays, previousRank };
+    });
+}
+
+/** Equal plays keep the library's order of views. */
+function topVideos(library: Library, week: Week): PlayedSong[] {
+  return week.played
+    .flatMap((one) => (one.song.video ? { ...one, place: library.placeOf(one.song.video) } : []))
+    .sort((a, b) => b.plays - a.plays || a.place - b.place)
+    .slice(0, CHART_SIZE);
+}
+
+function mostViewed(library: Library, week: Week): ChartEntry[] {
+  const plays = new Map(week.played.map((one) => [one.song.video, one.plays]));
+  return library.videos.slice(0, CHART_SIZE).map((video, index) => ({
     ...toVideoResult(video),
     rank: index + 1,
     plays: plays.get(video) ?? 0,
-  });
-  if (order === 'views') {
-    const mostViewed = library.videos.slice(0, CHART_SIZE);
-    return mostViewed.map((video, index) => ({ ...entry(video, index), views: video.views ?? 0 }));
-  }
-
-  const earlierPlays = playsByVideo(library, tallies.week(daysBefore(today, 1)));
-  // A video that only filled yesterday's list had no place to move from.
-  const yesterday = mostPlayed(library, earlierPlays).filter((video) => earlierPlays.has(video));
-  return mostPlayed(library, plays).map((video, index) => ({
-    ...entry(video, index),
-    previousRank: yesterday.indexOf(video) + 1 || undefined,
+    views: video.views ?? 0,
   }));
 }

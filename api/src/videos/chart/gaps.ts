@@ -1,19 +1,16 @@
-import { CHART_SIZE, type ChartSong } from '@greek-radio/domain/models/video';
-import { OperatorError } from '../../operator-error';
+import type { ChartSong } from '@greek-radio/domain/models/video';
 import type { Library } from '../library/library';
+import { Airplay } from './airplay';
 import { athensDay } from './athens-days';
-import { missingSongs } from './missing-songs';
-import { readTallies, tallyFile } from './tally-file';
+import { rankChart } from './chart';
+import { readTallies } from './tally-file';
 
-/** The most played songs that have no video. It only reads, so a server may be running. */
+/** The Songs view's rows that have no video. It only reads, so a server may be running. */
 export async function readChartGaps(
   library: Library,
   dataDir: string,
-): Promise<{ charted: number; gaps: Pick<ChartSong, 'rank' | 'plays' | 'artist' | 'title'>[] }> {
-  const tallies = await readTallies(dataDir).catch(({ message }: Error) => {
-    throw new OperatorError(`Cannot read the tallies ${tallyFile(dataDir)}: ${message}.`);
-  });
-  const week = tallies.week(athensDay(Date.now()));
-  const missing = missingSongs(library, week).slice(0, CHART_SIZE);
-  return { charted: week.size, gaps: missing.map((song, index) => ({ ...song, rank: index + 1 })) };
+): Promise<{ charted: number; gaps: ChartSong[] }> {
+  const airplay = await Airplay.open(await readTallies(dataDir), library);
+  const { songs } = await rankChart(airplay, { order: 'airplay', today: athensDay(Date.now()) });
+  return { charted: songs.length, gaps: songs.filter(({ videoId }) => videoId === undefined) };
 }

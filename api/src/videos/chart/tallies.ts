@@ -1,105 +1,121 @@
-import { z } from 'zod';
-import { athensDay, daysBefore } from './athens-days';
+import type { SongName } from '@greek-radio/domain/matching/song-index';
+import { CHART_DAYS } from '@greek-radio/domain/models/video';
+import { inSlices } from '../../in-slices';
+import { athensDay, daysBefore, weekEnding } from './athens-days';
 
-const WEEK_DAYS = 7;
-const COUNT_ONCE_IN_MS = 30 * 60_000;
-/** A title that is heard again this soon has been on air all along. */
-const SAME_AIRING_MS = 3 * 60_000;
-/** Bounds the file when stations send endless different titles. */
-export const MAX_SONGS_A_DAY = 10_000;
+/** Bound the file when stations send endless different titles. */
+export const MAX_TITLES = 80_000;
+export const MAX_NEW_TITLES_A_STATION_DAY = 1000;
+/** Yesterday's chart reaches one day further back than today's, and the clock may be a day out. */
+const DAYS_NEEDED = CHART_DAYS + 2;
+const MAX_DAYS = 30;
 
-const airingSchema = z.object({
-  stationId: z.string(),
-  song: z.string(),
-  countedAt: z.number(),
-  heardAt: z.number(),
-});
-type Airing = z.infer<typeof airingSchema>;
+/** Stands for the stations of plays that were counted before stations were. */
+export const UNKNOWN_STATION = '';
 
-export const savedTalliesSchema = z.object({
-  version: z.literal(1),
-  days: z.record(z.iso.date(), z.array(z.tuple([z.string(), z.int().positive()]))),
-  airings: z.array(airingSchema),
-});
-export type SavedTallies = z.infer<typeof savedTalliesSchema>;
+/** One station's plays of one title on one Athens day. */
+export interface Count {
+  day: string;
+  stationId: string;
+  plays: number;
+  /** How many of them were seen to stay on air longer than an advert does. */
+  longPlays: number;
+}
 
-const keyOf = (stationId: string, song: string): string => `${stationId}\n${song}`;
+/** One spelling, as stations sent it. */
+export interface Title {
+  readonly text: string;
+  /** Of the song that it was last sorted under. */
+  songId?: string;
+  /** On a title that began a song: what the other titles are matched against. */
+  knownAs?: SongName;
+  counts: Count[];
+}
+
+/** A play that is recent enough to keep the same one from being counted again. */
+export interface Airing {
+  stationId: string;
+  song: string;
+  countedAt: number;
+  heardAt: number;
+}
 
 /**
- * Plays by Athens day and by song name. Names, not video ids, so that a video that is added later
- * arrives with the plays that its song already had.
+ * Plays by title, day and station. They are kept by spelling and sorted into songs apart from
+ * this, so that no merge is final and a video that is added later finds its song's plays.
  */
 export class Tallies {
   /** Rises with every change of the plays. */
   revision = 0;
-  private readonly days: Map<string, Map<string, number>>;
-  private readonly airings: Map<string, Airing>;
+  readonly titles = new Map<string, Title>();
+  /** When each day's first play was counted, in the order in which the days were begun. */
+  readonly days = new Map<string, number>();
+  /** By station, the last heard last. */
+  readonly airings = new Map<string, Airing[]>();
+  private readonly newTitlesByStation = new Map<string, number>();
 
-  constructor({ days, airings }: Omit<SavedTallies, 'version'> = { days: {}, airings: [] }) {
-    this.days = new Map(Object.entries(days).map(([day, plays]) => [day, new Map(plays)]));
-    this.airings = new Map(airings.map((item) => [keyOf(item.stationId, item.song), item]));
+  hasRoomFor(stationId: string, text: string, at: number): boolean {
+    if (this.titles.has(text)) return true;
+    this.beginDay(at);
+    const added = this.newTitlesByStation.get(stationId) ?? 0;
+    return this.titles.size < MAX_TITLES && added < MAX_NEW_TITLES_A_STATION_DAY;
   }
 
-  /** Notes that a song is on air, and tells whether that made a play. */
-  hear(stationId: string, song: string, at: number, hasVideo: boolean): boolean {
-    const airing = this.airings.get(keyOf(stationId, song));
-    if (airing) {
-      // A station whose title is stuck must not earn that song a play every half hour.
-      const stillOn = at - airing.heardAt <= SAME_AIRING_MS;
-      airing.heardAt = at;
-      if (stillOn || at - airing.countedAt < COUNT_ONCE_IN_MS) return false;
+  addPlay({ stationId, song: text, countedAt }: Airing): Title {
+    const day = this.beginDay(countedAt);
+    let title = this.titles.get(text);
+    if (!title) {
+      this.titles.set(text, (title = { text, counts: [] }));
+      this.newTitlesByStation.set(stationId, (this.newTitlesByStation.get(stationId) ?? 0) + 1);
     }
-
-    const today = athensDay(at);
-    const plays = this.days.get(today) ?? new Map<string, number>();
-    if (plays.size >= MAX_SONGS_A_DAY && !hasVideo && !plays.has(song)) return false;
-    this.days.set(today, plays.set(song, (plays.get(song) ?? 0) + 1));
-    this.airings.set(keyOf(stationId, song), { stationId, song, countedAt: at, heardAt: at });
-    this.forgetOld(today, at);
+    const count = countOf(title, day, stationId);
+    if (count) count.plays += 1;
+    else title.counts.push({ day, stationId, plays: 1, longPlays: 0 });
     this.revision += 1;
-    return true;
+    return title;
   }
 
-  /** Each song's plays in the seven days that end with `lastDay`. */
-  week(lastDay: string): Map<string, number> {
-    const total = new Map<string, number>();
-    for (let back = 0; back < WEEK_DAYS; back++) {
-      for (const [song, plays] of this.days.get(daysBefore(lastDay, back)) ?? []) {
-        total.set(song, (total.get(song) ?? 0) + plays);
-      }
-    }
-    return total;
-  }
-
-  songs(): Set<string> {
-    return new Set([...this.days.values()].flatMap((plays) => [...plays.keys()]));
-  }
-
-  /** Adds one name's plays to another's. */
-  rename(from: string, to: string): void {
-    for (const plays of this.days.values()) {
-      const moved = plays.get(from) ?? 0;
-      if (plays.delete(from)) plays.set(to, (plays.get(to) ?? 0) + moved);
-    }
-    for (const [key, airing] of this.airings) {
-      if (airing.song !== from) continue;
-      this.airings.delete(key);
-      this.airings.set(keyOf(airing.stationId, to), { ...airing, song: to });
-    }
+  markLong({ stationId, song, countedAt }: Airing): void {
+    const count = countOf(this.titles.get(song), athensDay(countedAt), stationId);
+    if (count && count.longPlays < count.plays) count.longPlays += 1;
     this.revision += 1;
   }
 
-  toJSON(): SavedTallies {
-    const days = Object.fromEntries([...this.days].map(([day, plays]) => [day, [...plays]]));
-    return { version: 1, days, airings: [...this.airings.values()] };
+  /** The first play of the week that ends with `today`, unless counting was under way by then. */
+  countedSince(today: string): number | undefined {
+    const firstPlays = weekEnding(today).map((day) => this.days.get(day));
+    const isWhole = firstPlays[0] !== undefined && this.days.has(daysBefore(today, CHART_DAYS));
+    return isWhole ? undefined : firstPlays.find((at) => at !== undefined);
   }
 
-  private forgetOld(today: string, now: number): void {
-    // Yesterday's chart reaches one day further back than today's.
-    const oldest = daysBefore(today, WEEK_DAYS);
-    for (const day of this.days.keys()) if (day < oldest) this.days.delete(day);
-    for (const [key, { heardAt }] of this.airings) {
-      if (now - heardAt >= COUNT_ONCE_IN_MS) this.airings.delete(key);
-    }
+  /** A clock that has jumped ahead would take every day for old, so it must first run for two. */
+  async forgetOld(): Promise<void> {
+    const begun = [...this.days.keys()];
+    const today = begun.at(-1);
+    if (!today) return;
+    const isSteady = [1, 2].every((back) => this.days.has(daysBefore(today, back)));
+    const old = begun.filter(
+      (day, at) =>
+        at < begun.length - MAX_DAYS || (isSteady && day <= daysBefore(today, DAYS_NEEDED)),
+    );
+    if (old.length === 0) return;
+    await inSlices(this.titles.values(), (title) => {
+      title.counts = title.counts.filter(({ day }) => !old.includes(day));
+      if (title.counts.length === 0) this.titles.delete(title.text);
+    });
+    for (const day of old) this.days.delete(day);
   }
+
+  private beginDay(at: number): string {
+    const day = athensDay(at);
+    if (!this.days.has(day)) {
+      this.days.set(day, at);
+      this.newTitlesByStation.clear();
+    }
+    return day;
+  }
+}
+
+function countOf(title: Title | undefined, day: string, stationId: string): Count | undefined {
+  return title?.counts.findLast((count) => count.day === day && count.stationId === stationId);
 }

@@ -1,32 +1,42 @@
-import { access, constants, mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { readFile, rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
+import { setTimeout as letOthersRun } from 'node:timers/promises';
+import { ZodError } from 'zod';
+import { OperatorError } from '../../operator-error';
+import { removeUnfinished, replaceFile, undefinedIfMissing } from '../../replace-file';
 import { fileStamp } from '../file-stamp';
-import { savedTalliesSchema, Tallies } from './tallies';
+import { DataLock } from './data-lock';
+import { Tallies } from './tallies';
+import { formatTallies, NewerFormatError, parseTallies } from './tally-format';
 
-const FILE_NAME = 'chart-tallies.json';
-/** How write-file-atomic names a file that it has not finished. */
-const UNFINISHED = /^chart-tallies\.json\.\d+$/;
 const MAX_FILE_BYTES = 100_000_000;
 /** A small file is saved within a second of a play; a large one less often, to spare the disk. */
 const MIN_SAVE_DELAY_MS = 1000;
 const MAX_SAVE_DELAY_MS = 60_000;
-const SAVED_BYTES_PER_MS = 50;
+const SAVE_DELAY_MS_PER_TITLE = 5;
+const NOT_SAVED = 'It is left as it is, and no play is saved until a restart';
 
-export const tallyFile = (dataDir: string): string => join(dataDir, FILE_NAME);
+type Log = (line: string) => void;
 
-/** No file is no plays yet. A file that can't be used throws the reason. */
+export const tallyFile = (dataDir: string): string => join(dataDir, 'chart-tallies.json');
+
+/** Needs no lock. No file is no plays yet, and one that can't be used is an OperatorError. */
 export async function readTallies(dataDir: string): Promise<Tallies> {
-  const info = await stat(tallyFile(dataDir)).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ENOENT') throw error;
-  });
-  if (!info) return new Tallies();
-  if (info.size > MAX_FILE_BYTES) throw new Error(`it is over ${MAX_FILE_BYTES / 1e6} MB`);
-  const saved = savedTalliesSchema.safeParse(
-    JSON.parse(await readFile(tallyFile(dataDir), 'utf8')),
-  );
-  if (!saved.success) throw new Error('it does not hold version 1 tallies');
-  return new Tallies(saved.data);
+  const file = tallyFile(dataDir);
+  try {
+    const info = await stat(file).catch(undefinedIfMissing);
+    if (!info) return new Tallies();
+    if (info.size > MAX_FILE_BYTES) throw new Error(`it is over ${MAX_FILE_BYTES / 1e6} MB`);
+    const text = await readFile(file, 'utf8');
+    await letOthersRun();
+    return await parseTallies(JSON.parse(text));
+  } catch (cause) {
+    const [issue] = cause instanceof ZodError ? cause.issues : [];
+    const why = issue
+      ? `it does not hold tallies (${issue.path.join('.')}: ${issue.message})`
+      : (cause as Error).message;
+    throw new OperatorError(`Cannot read the tallies ${file}: ${why}.`, { cause });
+  }
 }
 
 export interface TallyStore {
@@ -35,77 +45,74 @@ export interface TallyStore {
   close(): Promise<void>;
 }
 
-/** Never fails: a damaged file is set aside, and a disk that refuses is named in the log. */
-export async function openTallies(
-  dataDir: string,
-  log: (line: string) => void,
-): Promise<TallyStore> {
+/** Sets a damaged file aside. Gives nothing where the file may be sound, and must stay. */
+async function readOrSetAside(dataDir: string, log: Log): Promise<Tallies | undefined> {
+  try {
+    return await readTallies(dataDir);
+  } catch (error) {
+    const { message, cause } = error as OperatorError;
+    if (cause instanceof NewerFormatError || (cause as NodeJS.ErrnoException).syscall) {
+      log(`${message} ${NOT_SAVED}.`);
+      return undefined;
+    }
+    const aside = `${tallyFile(dataDir)}.damaged-${Date.now()}`;
+    const refusal = await rename(tallyFile(dataDir), aside).catch((failure: Error) => failure);
+    log(`${message} ${refusal ? `${refusal.message}. ${NOT_SAVED}` : `It is kept as ${aside}`}.`);
+    return refusal ? undefined : new Tallies();
+  }
+}
+
+/** Fails only if another server has the folder. A disk that refuses is named in the log. */
+export async function openTallies(dataDir: string, log: Log): Promise<TallyStore> {
   const file = tallyFile(dataDir);
-  let mayWrite = true;
-  const tallies = await readTallies(dataDir).catch(async (error: NodeJS.ErrnoException) => {
-    const aside = `${file}.damaged-${Date.now()}`;
-    // A file that the system would not let us read may be sound, so it stays where it is.
-    if (error.syscall) mayWrite = false;
-    else await rename(file, aside).catch(() => (mayWrite = false));
-    const fate = mayWrite ? `It is kept as ${aside}` : 'No play is saved until a restart';
-    log(`Cannot read the chart's tallies ${file}: ${error.message}. ${fate}.`);
-    return new Tallies();
-  });
-  for (const name of await readdir(dataDir).catch(() => [])) {
-    if (UNFINISHED.test(name)) await rm(join(dataDir, name)).catch(() => {});
+  const lock = new DataLock(file);
+  let isFailing = false;
+  function noteFailure({ message }: Error): void {
+    if (!isFailing) log(`Cannot save the chart's tallies in DATA_DIR: ${message}`);
+    isFailing = true;
   }
 
-  let timer: NodeJS.Timeout | undefined;
-  let delayMs = MIN_SAVE_DELAY_MS;
-  let saving = Promise.resolve();
-  let savedText = JSON.stringify(tallies);
+  try {
+    await lock.hold();
+    await removeUnfinished(file);
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    noteFailure(error as Error);
+  }
+  const saved = await readOrSetAside(dataDir, log);
+  const tallies = saved ?? new Tallies();
   let savedStamp = await fileStamp(file);
-  let failing = false;
-  let shared = false;
+  let saving = Promise.resolve();
+  let timer: NodeJS.Timeout | undefined;
 
-  async function inDataDir(work: () => Promise<void>): Promise<void> {
-    try {
-      await mkdir(dataDir, { recursive: true });
-      await work();
-      failing = false;
-    } catch (error) {
-      const cause = (error as Error).message;
-      if (!failing) log(`Cannot save the chart's tallies: ${cause}. Check DATA_DIR.`);
-      failing = true;
-    }
-  }
   async function write(): Promise<void> {
-    const text = JSON.stringify(tallies);
-    if (!mayWrite || text === savedText) return;
-    const fitting = Math.max(MIN_SAVE_DELAY_MS, text.length / SAVED_BYTES_PER_MS);
-    delayMs = Math.min(MAX_SAVE_DELAY_MS, fitting);
-    if (!shared && ![savedStamp, ''].includes(await fileStamp(file))) {
-      shared = true;
-      log(
-        `Something else writes ${file}, and its plays are lost. Give each server its own DATA_DIR.`,
-      );
+    if (!saved || tallies.titles.size === 0) return;
+    await lock.hold();
+    // A server that was suspended may find that another has counted here since.
+    if (![savedStamp, ''].includes(await fileStamp(file))) {
+      throw new Error(`something else has written ${file}. Restart this server to go on from it.`);
     }
-    await inDataDir(async () => {
-      await writeFileAtomic(file, text);
-      savedText = text;
-      savedStamp = await fileStamp(file);
-    });
+    await replaceFile(file, formatTallies(tallies));
+    savedStamp = await fileStamp(file);
+    if (isFailing) log("The chart's tallies are being saved again.");
+    isFailing = false;
   }
   function save(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    return (saving = saving.then(write));
+    return (saving = saving.then(write).catch(noteFailure));
   }
-
-  // The operator is watching at the start, but not at the first play.
-  if (mayWrite) await inDataDir(() => access(dataDir, constants.W_OK));
 
   return {
     tallies,
     saveSoon() {
-      timer ??= setTimeout(save, delayMs).unref();
+      const fitting = Math.max(MIN_SAVE_DELAY_MS, tallies.titles.size * SAVE_DELAY_MS_PER_TITLE);
+      timer ??= setTimeout(save, Math.min(MAX_SAVE_DELAY_MS, fitting)).unref();
     },
     // Also with no new play: when a title was last heard tells the next run that it is stuck.
-    close: save,
+    async close() {
+      await save();
+      await lock.release().catch(noteFailure);
+    },
   };
 }

@@ -1,60 +1,72 @@
+import { ArtistIndex } from '@greek-radio/domain/matching/artist-index';
 import { SearchIndex } from '@greek-radio/domain/matching/search-index';
-import { SongIndex } from '@greek-radio/domain/matching/song-index';
+import { SongIndex, type SongName } from '@greek-radio/domain/matching/song-index';
 import { LRUCache } from 'lru-cache';
+import { inSlices } from '../../in-slices';
 import type { LibraryEntry } from './library-entry';
 
-/** The watcher hears each title many times over. */
+/** Listeners ask about the same titles many times over. */
 const REMEMBERED_TITLES = 5000;
 
-/** One spelling for a song, whichever way a station wrote it. */
-export const songName = ({ artist, title }: { artist: string; title: string }): string =>
-  `${artist} - ${title}`;
+export const songName = ({ artist, title }: SongName): string => `${artist} - ${title}`;
 
 /** One reading of the operator's videos, indexed. It never changes. */
 export class Library {
-  /** The most viewed first, and otherwise in the file's order. Every tie is settled this way. */
-  readonly videos: readonly LibraryEntry[];
-  private readonly byId: Map<string, LibraryEntry>;
+  private readonly byId = new Map<string, LibraryEntry>();
+  private readonly places = new Map<LibraryEntry, number>();
   private readonly bySongName = new Map<string, LibraryEntry>();
   private readonly words: SearchIndex<LibraryEntry>;
-  private readonly songs: SongIndex<LibraryEntry>;
+  private readonly songs = new SongIndex<LibraryEntry>();
+  private readonly artists = new ArtistIndex<LibraryEntry>();
   private readonly ties = new LRUCache<string, { video?: LibraryEntry }>({
     max: REMEMBERED_TITLES,
     memoMethod: (rawTitle) => ({ video: this.songs.find(rawTitle) }),
   });
 
-  constructor(entries: LibraryEntry[]) {
-    this.videos = entries.toSorted((a, b) => (b.views ?? 0) - (a.views ?? 0));
-    this.byId = new Map(entries.map((video) => [video.videoId, video]));
-    for (const video of this.videos.toReversed()) this.bySongName.set(songName(video), video);
-    this.songs = new SongIndex(this.videos);
-    this.words = new SearchIndex(this.videos, (video) => [
-      video.title,
-      video.artist,
-      video.channel ?? '',
+  /** The most viewed first, and otherwise in the file's order. Every tie is settled this way. */
+  private constructor(readonly videos: readonly LibraryEntry[]) {
+    this.words = new SearchIndex(videos, ({ title, artist, channel = '' }) => [
+      title,
+      artist,
+      channel,
     ]);
-    this.words.build();
   }
 
   static async index(entries: LibraryEntry[]): Promise<Library> {
-    return new Library(entries);
+    const library = new Library(entries.toSorted((a, b) => (b.views ?? 0) - (a.views ?? 0)));
+    await inSlices(library.videos, (video) => library.add(video));
+    return library;
   }
 
   get(videoId: string): LibraryEntry | undefined {
     return this.byId.get(videoId);
   }
 
+  /** Its position in `videos`. */
+  placeOf(video: LibraryEntry): number {
+    return this.places.get(video) ?? this.videos.length;
+  }
+
   search(query: string, limit: number): LibraryEntry[] {
     return this.words.search(query, limit);
   }
 
-  /** By its exact `songName`. */
-  named(name: string): LibraryEntry | undefined {
-    return this.bySongName.get(name);
+  /** The videos that share a performer with `artist`. */
+  byArtist(artist: string, limit: number): LibraryEntry[] {
+    return this.artists.find(artist, limit);
   }
 
   /** The video of the song that a radio title names. */
   findSong(rawTitle: string): LibraryEntry | undefined {
-    return this.named(rawTitle) ?? this.ties.memo(rawTitle).video;
+    return this.bySongName.get(rawTitle) ?? this.ties.memo(rawTitle).video;
+  }
+
+  private add(video: LibraryEntry): void {
+    this.byId.set(video.videoId, video);
+    this.places.set(video, this.places.size);
+    if (!this.bySongName.has(songName(video))) this.bySongName.set(songName(video), video);
+    this.songs.add(video);
+    this.artists.add(video);
+    this.words.build(1);
   }
 }

@@ -9,6 +9,8 @@ export interface WatchedLibrary {
   readonly folder: string;
   /** The last good reading. */
   readonly current: Library;
+  /** Tells `listener` the present reading, and each later one. */
+  follow(listener: (library: Library) => void): void;
   close(): void;
 }
 
@@ -16,20 +18,20 @@ export interface WatchedLibrary {
 export async function watchLibrary(
   folder: string,
   log: (line: string) => void,
-  onChange?: () => void,
 ): Promise<WatchedLibrary> {
   let seen = await fileStamp(libraryFile(folder));
-  let current = new Library(await readEntries(folder, log));
+  let current = await Library.index(await readEntries(folder, log));
   let closed = false;
+  let onChange: ((library: Library) => void) | undefined;
 
   async function check(): Promise<void> {
     const now = await fileStamp(libraryFile(folder));
     if (now !== seen && !closed) {
       seen = now;
       try {
-        current = new Library(await readEntries(folder, log));
+        current = await Library.index(await readEntries(folder, log));
         log(`The video library changed. Videos in service: ${current.videos.length}.`);
-        if (!closed) onChange?.();
+        if (!closed) onChange?.(current);
       } catch (error) {
         log(`${(error as Error).message} The last good library stays in service.`);
       }
@@ -42,6 +44,10 @@ export async function watchLibrary(
     folder,
     get current() {
       return current;
+    },
+    follow(listener) {
+      onChange = listener;
+      listener(current);
     },
     close() {
       closed = true;
