@@ -1,23 +1,19 @@
 import { type Credit, isFullName, readCredit } from './artist-credit';
-import { barestName, type Segment, writtenArtist, writtenTitle } from './radio-title';
+import { barestName, type Segment } from './radio-title';
 import { remembered } from './remembered';
 import type { SongName } from './song-index';
 import { SoundMap } from './sound-map';
 import { titleSides } from './title-sides';
+import { inOrderOfWeight, isAccentedGreek, isPlainTitle, writtenName } from './written-name';
 
 /** A person's name outweighs the order of one station, and not that of two. */
 const PERSON_VOTES = 3;
-const MORE_THAN_A_NAME = /^\d|[(|]|\s[-–—]\s/;
 const GREEK = /[Α-ω]/;
-const ACCENTED_GREEK = /[άέήίόύώΐΰ]|[ΆΈΉΊΌΎΏ][α-ω]/;
 
 export interface HeardName extends SongName {
-  /** False where the title may hold more than the song's name: a number, an album, a subtitle. */
   isPlain: boolean;
   /** The higher, the safer it is to match other spellings against this one. */
   certainty: number;
-  /** The higher, the better it reads. */
-  polish: number;
 }
 
 /** One text, in any spelling, on either side of a title. */
@@ -30,10 +26,6 @@ interface Side {
   segment: Segment;
   phrase: Phrase;
 }
-
-/** Each criterion outweighs all those after it. */
-const inOrderOfWeight = (...criteria: (boolean | number)[]): number =>
-  criteria.reduce<number>((score, criterion) => score * 4 + Math.min(Number(criterion), 3), 0);
 
 /**
  * Reads artist and song from radio titles, with no list of songs. Most stations put the artist
@@ -65,11 +57,6 @@ export class SongNamer {
     return () =>
       second.phrase.votes > first.phrase.votes ? toName(second, first) : toName(first, second);
   }
-
-  /** None if the title does not tell an artist from a song. */
-  read(rawTitle: string): HeardName | undefined {
-    return this.learn(rawTitle, 0)();
-  }
 }
 
 function startsWithPerson([name = []]: Credit): boolean {
@@ -77,33 +64,15 @@ function startsWithPerson([name = []]: Credit): boolean {
 }
 
 function toName(artistSide: Side, titleSide: Side): HeardName | undefined {
-  const artist = writtenArtist(artistSide.segment).normalize();
-  const title = writtenTitle(titleSide.segment).normalize();
-  if (!artist || !title || artistSide.phrase === titleSide.phrase) return undefined;
-
-  const credit = readCredit(artistSide.segment.text);
-  const fullNames = credit.filter(isFullName).length;
-  const isPlain = !MORE_THAN_A_NAME.test(title);
-  const [accentedArtist, accentedTitle] = [ACCENTED_GREEK.test(artist), ACCENTED_GREEK.test(title)];
-  const isSurnameLast = credit.every((name) => !name.at(-1)?.givenName);
-  return {
-    artist,
-    title,
+  const name = writtenName(artistSide.segment, titleSide.segment);
+  if (!name || artistSide.phrase === titleSide.phrase) return undefined;
+  const isPlain = isPlainTitle(name.title);
+  const certainty = inOrderOfWeight(
+    artistSide.phrase.votes > 0,
     isPlain,
-    certainty: inOrderOfWeight(
-      artistSide.phrase.votes > 0,
-      isPlain,
-      fullNames,
-      accentedTitle,
-      GREEK.test(title),
-    ),
-    polish: inOrderOfWeight(
-      titleSide.phrase.votes < 0,
-      isPlain,
-      accentedTitle,
-      accentedArtist,
-      accentedArtist && fullNames > 0,
-      accentedArtist && isSurnameLast,
-    ),
-  };
+    readCredit(artistSide.segment.text).filter(isFullName).length,
+    isAccentedGreek(name.title),
+    GREEK.test(name.title),
+  );
+  return { ...name, isPlain, certainty };
 }

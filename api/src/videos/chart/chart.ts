@@ -1,7 +1,7 @@
 import { CHART_SIZE, type ChartEntry, type ChartSong } from '@greek-radio/domain/models/video';
 import { inSlices } from '../../in-slices';
 import type { Settings } from '../../settings';
-import { songName, type Library } from '../library/library';
+import type { Library } from '../library/library';
 import { toVideoResult } from '../video-result';
 import type { Airplay } from './airplay';
 import { daysBefore } from './athens-days';
@@ -44,7 +44,7 @@ async function songRows(songs: Songs, week: Week, earlier: Week): Promise<ChartS
     rows.push({
       songId: song.id,
       rank: rows.length + 1,
-      ...(song.video ? toVideoResult(song.video) : songs.bestSpelling(song)),
+      ...(song.video ? toVideoResult(song.video) : songs.shownName(song)),
       plays,
       previousRank: placeIn(yesterday, song),
       days: week.playsByDay(song),

@@ -1,4 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import {
+  bestSpelling,
+  readSpelling,
+  type ShownName,
+} from '@greek-radio/domain/matching/best-spelling';
 import { SongIndex, type SongName } from '@greek-radio/domain/matching/song-index';
 import { SongNamer, type HeardName } from '@greek-radio/domain/matching/song-namer';
 import { inSlices } from '../../in-slices';
@@ -24,7 +29,7 @@ export class Songs {
   private readonly index = new SongIndex<SongName & { song: Song }>();
   private readonly byVideo = new Map<LibraryEntry, Song>();
   private readonly byText = new Map<string, Song | undefined>();
-  private readonly shownNames = new Map<Title, HeardName | undefined>();
+  private readonly shownNames = new Map<Title, ShownName | undefined>();
 
   private constructor(readonly library: Library) {}
 
@@ -92,19 +97,14 @@ export class Songs {
     return this.byText.has(text) ? this.get(text) : this.index.find(text)?.song;
   }
 
-  /** Mixed-case Greek with accents, or else the most heard. */
-  bestSpelling({ knownAs, titles }: Song): SongName {
-    let best = { ...knownAs, polish: -1, plays: 0 };
-    const playsByName = new Map<string, number>();
-    for (const title of titles) {
-      const name = this.shownNames.get(title) ?? this.namer.read(title.text);
-      this.shownNames.set(title, name);
-      if (!name) continue;
-      const plays = (playsByName.get(songName(name)) ?? 0) + playsOf(title);
-      playsByName.set(songName(name), plays);
-      if ((name.polish - best.polish || plays - best.plays) > 0) best = { ...name, plays };
-    }
-    return { artist: best.artist, title: best.title };
+  shownName({ knownAs, titles }: Song): SongName {
+    const heard = titles.flatMap((title) => {
+      if (!this.shownNames.has(title))
+        this.shownNames.set(title, readSpelling(title.text, knownAs));
+      const name = this.shownNames.get(title);
+      return name ? { name, plays: playsOf(title) } : [];
+    });
+    return bestSpelling(heard) ?? knownAs;
   }
 
   private place(title: Title, name?: HeardName): Song | undefined {
