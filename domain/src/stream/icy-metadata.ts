@@ -20,7 +20,7 @@ const END_BEFORE_NEXT_KEY = /';[\w-]+=/;
 // A title written over a longer one keeps that one's tail. Before a space, though, "';" may belong
 // to a list of artists, a quotation or a shortened word: "Keb' Mo'; ", "'Eroica'; ", "απ'; ".
 const END_BEFORE_STALE_TAIL = /';(?:(?=\S)|(?<= - [^']*';)(?<!(?:in|[πτμσθλρΠΤΜΘΛΡ])';))/;
-const PERCENT_ENCODED = /%(?<!\d%)[23][\da-f]|(?:%[89a-f][\da-f]){2}/i;
+const URL_ENCODED = /%(?<!\d%)[23][\da-f]|(?:%[89a-f][\da-f]){2}|\+-\+|^[a-z]+(?:\+\w+){2,}$/i;
 
 /** Every other country has Windows-1252. */
 const CODE_PAGES = [
@@ -35,20 +35,24 @@ const CODE_PAGES = [
 ];
 type CodePage = (typeof CODE_PAGES)[number];
 
-const BEYOND_ASCII = /[^\0-\x7f]/;
-/** Characters that a code page's bytes hardly ever form by chance when they are read as UTF-8. */
-const SOUND_UTF_8 = /[À-ſΆ-џא-תء-ي\u0900-\ud7ff]/g;
-/** What "à", "è" and "é" would become. */
+/** Letters that a code page's bytes hardly ever form by chance when they are read as UTF-8. */
+const SOUND_LETTERS = /[À-ſΆ-џ\u05d0-\u05ea\u0621-\u064a\u0900-\ud7ff]/g;
+/** Windows-1252 has these where Latin-1 has control characters. */
+const WESTERN_SIGNS = /[€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/g;
+/** What the words "à", "è" and "é" become in Windows-1253. */
 const NO_GREEK_WORD = /(?:^| )[ΐΰΘθΙι](?: |$)/;
 
-// The rest describe bytes as Windows-1252 shows them.
-const WESTERN_EXTRAS = /[€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/g;
-/** UTF-8's own mark for a lost letter, or the start of a letter that ends a Latin title. */
-const LOST_LETTER = /ï¿½|(?:[Â-Ñ](?<=[a-z].)|Î|â\x80)$/g;
-const MISREAD_UTF_8 = /[ÂÃÄÅÎÏÐÑ×ØÙ][\x80-\xbf]|[à-ï][\x80-\xbf]{2}/;
+// These match bytes, written as Latin-1 shows them.
+/** UTF-8's own mark for a lost letter, or a lone byte after Latin text: cut, or before garbage. */
+const LOST_BYTES = /ï¿½|(?:[Â-Ñ](?<=[a-z].)|Î|â\x80)$|[\x80-\xff](?<=[ -~].)(?=[\0-\x08])/g;
+const UTF_8_LETTERS = /[Â-ÅÎÏ][\x80-\xbf]|â\x80|(?:[Ð-ï][\x80-\xbf]+){2}/;
+/** A word of another alphabet: "ÔÏËÇÓ" or "Áí", but not "coração", "Þú" or "Üç". */
+const LOCAL_WORD = /[¸-ÿ]{4}|(?<![a-z¸-ÿ])(?:[¢¶¸-ÿ][À-ÿ]{2,}|(?![ÜÞ×÷])[¢¶¸-ÿ][À-ÿ])(?![a-zÀ-ÿ])/i;
+/** "BIÓÓH" is ΒΙΣΣΗ, with a Latin letter wherever one looks the same. */
+const GREEK_CAPITALS = /[ÃÄÈËÎÐÓÖØÙ]{2}(?<!ÄÄ|ÖÖ)/;
 /** "Déjà" or "Édith", but not "Ìelisses", which was begun on a Greek keyboard. */
 const WESTERN_WORD = /[A-Za-z]'?[´À-ÿ]|[¡¿ÀÄÇÈÉÖØÜß-ÿ][A-Za-z]/;
-/** Latin letters that are not typed in a Greek word for their looks, as those of "BIÓÓH" are. */
+/** Latin letters that nobody types in a Greek word for their looks. */
 const PLAINLY_LATIN = /[a-np-uw-zCDFGJLQRSUVW]/;
 /** ISO-8859-7 has Ά where Windows-1253 has ¶, and the apostrophe where that has Ά. */
 const ISO_GREEK = /[¡¶]|[a-zÜ-þ]¢|(?:^| )[Á-Ù]¢(?![Á-Ù])/;
@@ -76,63 +80,49 @@ function findTitle(bytes: string): string | undefined {
 }
 
 function withoutUrlEncoding(bytes: string): string {
-  if (!PERCENT_ENCODED.test(bytes) && !bytes.includes('+-+')) return bytes;
+  if (!URL_ENCODED.test(bytes)) return bytes;
   const spaced = / |%20/.test(bytes) ? bytes : bytes.replaceAll('+', ' ');
-  return spaced.replace(/%[\da-f]{2}/gi, (code) =>
-    String.fromCharCode(parseInt(code.slice(1), 16)),
-  );
+  return spaced.replace(/%[\da-f]{2}/gi, (hex) => String.fromCharCode(parseInt(hex.slice(1), 16)));
 }
 
 /** ICY declares no character set: UTF-8 if the bytes mostly are, otherwise the country's. */
 function decode(bytes: string, page?: CodePage): string {
-  if (!BEYOND_ASCII.test(bytes)) return bytes;
+  if (!/[\x80-\xff]/.test(bytes)) return bytes;
   const text = fromUtf8(bytes);
-  if (text === undefined) return fromCodePage(bytes, page);
+  return text === undefined ? fromCodePage(bytes, page) : (mendMisreading(text, page) ?? text);
+}
 
-  // Icecast takes a source's bytes for Western ones unless told otherwise, and sends that as UTF-8.
-  const source = text.replace(WESTERN_EXTRAS, (sign) =>
-    latin1toString(windows1252fromString(sign)),
-  );
-  if (/[^\0-\xff]/.test(source)) return text;
-  const mended = MISREAD_UTF_8.test(source) ? fromUtf8(source) : undefined;
-  return (
-    mended ?? (page?.isLatin === false && hasLocalWords(source) ? fromCodePage(source, page) : text)
-  );
+/** Icecast takes a source's bytes for Western ones unless told otherwise, and sends that as UTF-8. */
+function mendMisreading(text: string, page?: CodePage): string | undefined {
+  const bytes = text.replace(WESTERN_SIGNS, (sign) => latin1toString(windows1252fromString(sign)));
+  if (/[^\0-\xff]/.test(bytes)) return undefined;
+  const mended = UTF_8_LETTERS.test(bytes) ? fromUtf8(bytes) : undefined;
+  const isLocal = page?.isLatin === false && LOCAL_WORD.test(bytes);
+  return mended ?? (isLocal ? fromCodePage(bytes, page) : undefined);
 }
 
 /** Drops cut and stray bytes. Undefined when they outnumber the sound letters. */
 function fromUtf8(bytes: string): string | undefined {
-  const pieces = utf8toStringLoose(latin1fromString(bytes.replace(LOST_LETTER, ''))).split(
-    '\ufffd',
-  );
-  const text = pieces.join('');
-  const strays = pieces.length - 1;
-  return strays === 0 || strays <= (text.match(SOUND_UTF_8)?.length ?? 0) ? text : undefined;
+  const marked = utf8toStringLoose(latin1fromString(bytes.replace(LOST_BYTES, '')));
+  const text = marked.replaceAll('\ufffd', '');
+  const strays = marked.length - text.length;
+  return strays === 0 || strays <= (text.match(SOUND_LETTERS)?.length ?? 0) ? text : undefined;
 }
 
 /** A station with an alphabet of its own still plays "Beyoncé", so each word is judged. */
 function fromCodePage(bytes: string, page?: CodePage): string {
-  const array = latin1fromString(bytes);
-  const western = windows1252toString(array);
-  if (!page) return western;
-  const isIso = page.name === 'windows-1253' && ISO_GREEK.test(bytes);
-  const local = createSinglebyteDecoder(isIso ? 'iso-8859-7' : page.name, true)(array);
-  if (page.isLatin) return local;
-
-  if (!hasLocalWords(bytes))
+  const read = (name: string): string =>
+    createSinglebyteDecoder(name, true)(latin1fromString(bytes));
+  if (page?.isLatin !== false) return read(page?.name ?? 'windows-1252');
+  const western = read('windows-1252');
+  const local = read(
+    page.name === 'windows-1253' && ISO_GREEK.test(bytes) ? 'iso-8859-7' : page.name,
+  );
+  if (!LOCAL_WORD.test(bytes) && !GREEK_CAPITALS.test(bytes)) {
     return WESTERN_WORD.test(bytes) || NO_GREEK_WORD.test(local) ? western : local;
+  }
   return western.replace(/\S+/g, (word, at: number) => {
-    const isWestern = PLAINLY_LATIN.test(word) && WESTERN_WORD.test(word) && !isLocalWord(word);
+    const isWestern = PLAINLY_LATIN.test(word) && WESTERN_WORD.test(word) && !LOCAL_WORD.test(word);
     return isWestern ? word : local.slice(at, at + word.length);
   });
-}
-
-/** "ÔÏËÇÓ" or "ãéá", but not "coração". */
-function isLocalWord(word: string): boolean {
-  return (PLAINLY_LATIN.test(word) ? /[¸-ÿ]{4}/ : /[¢¶¸-ÿ][À-ÿ]/).test(word);
-}
-
-/** Two letters could be "Þú" or "Üç". */
-function hasLocalWords(bytes: string): boolean {
-  return bytes.split(' ').filter(isLocalWord).join('').length > 2;
 }

@@ -30,10 +30,10 @@ const NOBODY = wholeField(
 /** Says nothing by itself, though it may be half of a real title: "Interpol - Untitled". */
 const FILLER = wholeField(
   `\\d* ?(?:${NUMBERED}|untitled|${UNKNOWN})(?:${NUMBER})?`,
-  `(?:(?:no|χωρ[ιί]ς|default|current|stream|song|track)[ _]?)?(?:${ARTIST}|${WORK})(?:[ _]?name)?`,
+  `(?:(?:no|χωρ[ιί]ς|δεν υπ[αά]ρχει|default|current|stream|song|track)[ _]?)?(?:${ARTIST}|${WORK})(?:[ _]?name)?`,
   '(?:no ?)?(?:name|info|(?:meta)?data)|not? (?:available|set)|unnamed|unavailable|καν[εέ]νας|καμ[ιί]α|κεν[οό]',
   'default|empty|blank|placeholder|nil|nan|tb[ad]|test|ads?|airtime|stream|0+|0\\d',
-  'error|loading|buffering|updating|(?:re)?connecting|off ?(?:line|air)',
+  'error|please wait|loading|buffering|updating|(?:re)?connecting|off ?(?:line|air)',
 );
 /** A section of a settings file, or a variable that was never filled in. */
 const VARIABLE = /^(?:\[[a-z_]+\]|\[object \w+\]|<\w+>|%\w+%?|\$?\{+ ?[\w.]+ ?\}+)$/;

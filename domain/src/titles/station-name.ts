@@ -27,8 +27,9 @@ const FREQUENCY = /^(?:8[7-9]|9\d|10[0-8])\d?$/;
 const ON_THE_DIAL =
   /(?:^|[^\d.,])(?:8[7-9]|9\d|10[0-8])(?:[.,]\d\d?)? ?(?:fm|mhz)\b|(?:fm|radio|ρ[αά]διο)\D{0,30}(?:8[7-9]|9\d|10[0-8])[.,]\d/i;
 const VERSION = /live|remaster|mix|edit|version|acoustic|unplugged|official|ζωνταν|\d{4}/i;
-const LABEL_BEFORE = /^(?:[[(]([^\])]+)[\])]|(.+?)(?::| [|•~»>/–*]+)) (?=\S)/;
-const LABEL_AFTER = / (?:[[(]([^[(]+)[\])]|(?:[|•~@/–]|\*\*\*|on|στον?) ([^|•~@/–*]+))$/;
+/** Where a name is set apart inside a field: "Kyma FM: Artist", "Title (Kyma FM)". */
+const LABEL_BEFORE = /^(?:[[(]([^\])]+)[\])]|(.{1,60}?)(?::| [|•~»>/–*]+)) (?=\S)/;
+const LABEL_AFTER = / (?:[[(]([^[(]{1,60})[\])]|(?:[|•~@/–]|\*\*\*|on|στον?) ([^|•~@/–*]{1,60}))$/;
 
 const ownNames = new WeakMap<NamedStation, Name[]>();
 
@@ -57,8 +58,8 @@ function isStation(field: string, own: Name[]): boolean {
   const name = readName(field);
   return own.some((ours, at) => {
     if (name.saysFm || sharesFrequency(name, ours)) return mentions(name, ours);
-    const isAlias = at > 0;
-    return (name.saysRadio || (!isAlias && needsNoSign(ours))) && isSameName(name, ours);
+    // An alias is only what people search by, so it always needs a sign.
+    return (name.saysRadio || (at === 0 && needsNoSign(ours))) && isSameName(name, ours);
   });
 }
 
@@ -76,8 +77,9 @@ function startsWithBareName([first = '', second = '', ...rest]: string[], own: N
 /** The station's name and nothing more, with a sign that a station is meant. */
 function isMarkedName(text: string, own: Name[]): boolean {
   const name = readName(text);
-  const isMarked = name.saysFm || name.saysRadio || own.some((ours) => sharesFrequency(name, ours));
-  return isMarked && isOwnName(name, own);
+  // A song may be called "88" or "100".
+  const saysFrequency = /\D/.test(text) && own.some((ours) => sharesFrequency(name, ours));
+  return (name.saysFm || name.saysRadio || saysFrequency) && isOwnName(name, own);
 }
 
 function isOwnName(name: Name, own: Name[]): boolean {

@@ -20,6 +20,7 @@ const BEFORE_TITLE = new RegExp(`^(?:${BEFORE_NAME}|(?:0[1-9] ){1,2}(?=\\p{L}))`
 
 /** Drops a number that is a field of its own, and one that is written before a name. */
 export function withoutTrackNumbers(fields: string[]): string[] {
+  if (!fields.some((field) => /\d/.test(field))) return fields;
   const last = fields.length - 1;
   const isNumber = (field: string, at: number): boolean =>
     at === 0

@@ -13,12 +13,13 @@ const ATTRIBUTE = /\b([a-z]\w+)=(["'])(.*?)(?:\2[ ,;&]*(?=[a-z]\w+=|$)|$)/gi;
 /** One playout system marks music with "M" or "F", and adverts and jingles with these. */
 const ADVERT_ATTRIBUTE = /spot="[AT]"|\bad(?:w_ad|_?id|context)=/i;
 
-const ROOTED_PATH = /^(?:[a-z]:[\\/]|\\\\\w|file:\/|[.~]{0,2}\/{1,2}\w[^/]*\/|\w+:\/\/[^\s/]+:\d)/i;
+const ROOTED_PATH =
+  /^"?(?:[a-z]:[\\/]|\\\\\w|file:\/|[.~]{0,2}\/{1,2}\w[^/]*\/|\w+:\/\/[^\s/]+:\d)/i;
 /** "AC/DC - T.N.T." has a slash too, so these count only before a file's ending. */
 const FOLDERS = /^(?:[^\s/]+\/[^\s/]+\/|[^\s/]*\/\S+$|[^\\]+\\\S)/;
 const DATA_FILE = /^\S+\.(?:txt|xml|json|html?|php|m3u8?|pls|asx|ini|log|tmp)$/i;
 export const FILE_ENDING =
-  /(?:\.(?:mp[234]|m4a|aac|wav|wma|flac|ogg|opus|aiff?|webm)){1,2}(?= - | [[(]|$)/gi;
+  / ?(?:\.(?:mp[234]|m4a|aac|wav|wma|flac|ogg|opus|aiff?|webm)){1,2}(?= [-[(]|$)/gi;
 
 /** The text before a document starts, without tags that only style it. */
 export function withoutMarkup(text: string): string {
