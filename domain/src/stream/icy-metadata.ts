@@ -3,7 +3,6 @@ import {
   latin1fromString,
   latin1toString,
   windows1252fromString,
-  windows1252toString,
 } from '@exodus/bytes/single-byte.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { decodeHTMLStrict } from 'entities/decode';

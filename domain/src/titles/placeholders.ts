@@ -7,7 +7,9 @@ const wholeField = (...forms: string[]): RegExp =>
 const UNKNOWN =
   'unk?nown?|[αά]γν[ωώ]στ(?:ο[ςι]?|η)|agn[ow]st(?:os?|[ih])|unbekannt(?:er)?|inconnue?|' +
   'desconocido|desconhecido|sconosciuto|неизвест(?:ен|ный)';
-const ARTIST = 'artist[aes]?|καλλιτ[εέ]χν[ηε]ς|kallite(?:x|ch)n[ihe]s|interpret|исполнитель';
+const ARTIST =
+  'artist[aes]?|author|performer|καλλιτ[εέ]χν[ηε]ς|(?:ερμηνευ|τραγουδισ)τ[ηή]ς|' +
+  'kallite(?:x|ch)n[ihe]s|interpret|исполнитель';
 const WORK = 'title|track|song|album|τ[ιί]τλος?|τραγο[υύ]δι|κομμ[αά]τι|[αά]λμπουμ';
 const NUMBERED = '(?:audio ?|cd ?)?track|κομμ[αά]τι|[ιί]χνος|pist[ae]|traccia|titel';
 const NUMBER = '[ _#-]{0,2}(?:(?:number|no\\.?) ?)?\\d+';
@@ -37,6 +39,8 @@ const FILLER = wholeField(
 );
 /** A section of a settings file, or a variable that was never filled in. */
 const VARIABLE = /^(?:\[[a-z_]+\]|\[object \w+\]|<\w+>|%\w+%?|\$?\{+ ?[\w.]+ ?\}+)$/;
+/** An untagged file sends its name twice. So may "Talk Talk", but not in this shape. */
+const FILE_STEM = /#\d|(?:[-_][^-_ ]+){3}/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const ADVERT = wholeField(
@@ -72,7 +76,7 @@ export function withoutEmptyFields(fields: string[]): string[] {
   // A real artist's song may be called "?" or "???".
   const fewestLost = /^\?+(?!\?| [a-z])/i.test(fields[0] ?? '') ? 2 : 4;
   return fields.filter((field) => {
-    if (!field.startsWith('?')) return !/^[-–—_]*$/.test(field);
+    if (!/^(?:\d\d[ .]+)?\?/.test(field)) return !/^[-–—_]*$/.test(field);
     const lost = field.split('?').length - 1;
     return lost < fewestLost || lost <= field.replace(/[([].*|[^a-z]/gi, '').length;
   });
@@ -80,6 +84,7 @@ export function withoutEmptyFields(fields: string[]): string[] {
 
 /** Drops fields that stand in for a missing one. The second is taken for the song's name. */
 export function withoutUnknowns(fields: string[]): string[] {
+  if (fields[0] === fields[1] && FILE_STEM.test(fields[0] ?? '')) return fields.slice(1);
   const isStandIn = (field: string): boolean =>
     NOBODY.test(field) || (fields.length > 2 && PROGRAM_NAME.test(field));
   return fields.filter((field, at) => !UNKNOWN_PART.test(field) && (at === 1 || !isStandIn(field)));

@@ -1,7 +1,7 @@
 /** Larger numbers are bands: "112", "311", "1550". */
 const FIRST_FIELD = /^(?:#|track ?)?(?:\d-(?=0))?(?:0{0,2}\d|[12]\d)\.?$/i;
 /** With both an artist and a title after it, more can be taken for a number. */
-const FIRST_OF_THREE = /^(?:\d\d|0\d{2,3})\.?$/;
+const FIRST_OF_THREE = /^(?:\d\d|0\d{2,3}|(?:cd|dis[ck]) ?[1-4])\.?$/i;
 /** Without the zero it may be the song: "Taylor Swift - 22 - Live". */
 const MIDDLE_FIELD = /^0\d$/;
 

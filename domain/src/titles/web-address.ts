@@ -1,5 +1,5 @@
 const MAY_HOLD_ADDRESS = /\.[a-z]{2}|:\/\//i;
-const FULL_ADDRESS = /^[([]?(?:https?:\/\/|www\.[^.]+\.)\w/i;
+const FULL_ADDRESS = /^[([{]?(?:https?:\/\/|www\.[^.]+\.)\w/i;
 /** Songs are called "Mama.gr" too, so this counts only when set apart or when it is a station's. */
 const BARE_ADDRESS = /^[([]?(?:[a-z\d-]+\.)+(?:gr|cy|com|net|org|eu|fm|info)(?:\/\S*)?[)\]]?$/i;
 const OF_A_STATION = /radio|fm|\d{3}/i;
