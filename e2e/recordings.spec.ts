@@ -89,7 +89,10 @@ test('a recording cut short by a closed page is there at the next start', async 
   await expectSound(page, RECORDING);
 });
 
-test('a drop saves the recording and says so', async ({ page, startStack }) => {
+test('a recording runs on through a drop, and is saved when the station has gone', async ({
+  page,
+  startStack,
+}) => {
   const { url, standins } = await startStack({ stations: { a: {} } });
   await page.goto(url);
   await listenTo(page, 'Stand-in a');
@@ -99,8 +102,11 @@ test('a drop saves the recording and says so', async ({ page, startStack }) => {
   await expect(page.getByText(/^Recording · 0:(0[2-9]|1\d)/)).toBeVisible();
 
   standins.a.dropConnections();
+  await expect(page.getByText(/^Recording · 0:(09|[1-5]\d)/)).toBeVisible();
+  standins.a.setFault('not-found');
   await expect(page.getByRole('status').filter({ hasText: 'was lost. Saved' })).toBeVisible();
   await expect(button(page, /^Play Stand-in a/)).toBeVisible();
+  standins.a.setFault(null);
   await expectSound(page);
 });
 

@@ -1,4 +1,4 @@
-// Draws the app's icon and writes its silent clip: npx tsx scripts/make-app-assets.ts
+// Draws the app's icon and writes its silent clips: npx tsx scripts/make-app-assets.ts
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { launchBrowser } from '../e2e/support/browser';
@@ -28,5 +28,6 @@ for (const [name, drawing] of Object.entries(PICTURES)) {
 }
 await browser.close();
 
-const SILENCE = '-y -v error -f lavfi -i anullsrc=r=8000:cl=mono -t 2 -bitexact';
-execFileSync('ffmpeg', [...SILENCE.split(' '), asset('silence.wav')]);
+const SILENCE = '-y -v error -f lavfi -i anullsrc=r=8000:cl=mono -bitexact -t'.split(' ');
+execFileSync('ffmpeg', [...SILENCE, '2', asset('silence.wav')]);
+execFileSync('ffmpeg', [...SILENCE, '600', asset('long-silence.m4a')]);

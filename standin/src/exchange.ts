@@ -4,7 +4,7 @@ export interface StandinRequest {
   /** `Date.now()` when it arrived. */
   at: number;
   path: string;
-  /** False for a player, true for a title probe or a recording. */
+  /** False for a player that reads the station itself. */
   wantsMetadata: boolean;
   userAgent: string;
   /** Body bytes, metadata included. */

@@ -27,5 +27,9 @@ export type Fault =
   | 'chained-ogg'
   /** Shoutcast v1's `ICY 200 OK` status line. */
   | 'icy-status'
+  /** A line among the headers that has no colon. */
+  | 'odd-header'
+  /** A 5 s file, with its length, in place of the broadcast. */
+  | 'file'
   | 'no-metadata'
   | 'windows-1253';

@@ -9,6 +9,7 @@ export interface LiveFeedOptions {
   /** How far into the loop the broadcast is now. Without it the feed begins with the loop. */
   onAirSeconds?: number;
   burstBytes: number;
+  preRoll?: Uint8Array;
   metadata?: { interval: number; title(): Uint8Array };
 }
 
@@ -50,16 +51,19 @@ export class LiveFeed {
 
   /** Everything that has come due since the last call. */
   take(): Buffer {
-    const { loop, burstBytes, metadata } = this.options;
+    const { loop, burstBytes, metadata, preRoll = new Uint8Array() } = this.options;
     const elapsedSeconds = (performance.now() - this.startedAt) / 1000;
-    const due = burstBytes + Math.floor(elapsedSeconds * this.bytesPerSecond);
+    const due = preRoll.length + burstBytes + Math.floor(elapsedSeconds * this.bytesPerSecond);
     const parts: Uint8Array[] = [];
     while (this.audioSent < due) {
-      const offset = (this.start + this.audioSent) % loop.bytes.length;
+      const [source, offset] =
+        this.audioSent < preRoll.length
+          ? [preRoll, this.audioSent]
+          : [loop.bytes, (this.start + this.audioSent - preRoll.length) % loop.bytes.length];
       const untilBlock = metadata
         ? metadata.interval - (this.audioSent % metadata.interval)
         : Infinity;
-      const audio = loop.bytes.subarray(
+      const audio = source.subarray(
         offset,
         offset + Math.min(due - this.audioSent, untilBlock),
       );

@@ -22,6 +22,8 @@ export interface StandinOptions {
   metadata?: boolean;
   burstBytes?: number;
   metaInterval?: number;
+  /** Sent to each listener before the broadcast. */
+  preRoll?: Uint8Array;
   station?: Partial<Station>;
 }
 
@@ -39,6 +41,11 @@ const ADDRESS_NAMES: Partial<Record<Fault, string>> = {
   m3u: 'listen.m3u',
   hls: 'live.m3u8',
 };
+const FIRST_LINES: Partial<Record<Fault, string>> = {
+  'icy-status': 'ICY 200 OK',
+  'odd-header': 'HTTP/1.0 200 OK\r\nThe best music in town',
+};
+const FILE_SECONDS = 5;
 /** Where the station's redirects and playlists lead. */
 const AUDIO_NAME = 'audio';
 const CUTTING_FAULTS: (Fault | null)[] = ['refused', 'not-found', 'web-page'];
@@ -112,6 +119,9 @@ export class Standin {
     else if (fault === 'web-page' || (fault === 'web-page-for-browsers' && isBrowser)) {
       const page = '<!DOCTYPE html><title>Stand-in</title><p>Stream status: on air';
       exchange.reply('200 OK', { 'Content-Type': 'text/html' }, page);
+    } else if (fault === 'file') {
+      const file = this.loop.bytes.subarray(0, FILE_SECONDS * this.bitrateKbps * 125);
+      exchange.reply('200 OK', { 'Content-Type': this.loop.contentType }, file);
     } else this.route(exchange, name);
   }
 
@@ -141,7 +151,7 @@ export class Standin {
       !isOgg &&
       this.fault !== 'no-metadata';
 
-    exchange.writeHead(this.fault === 'icy-status' ? 'ICY 200 OK' : 'HTTP/1.0 200 OK', {
+    exchange.writeHead((this.fault && FIRST_LINES[this.fault]) ?? 'HTTP/1.0 200 OK', {
       'Content-Type': loop.contentType,
       'icy-br': this.bitrateKbps,
       ...(sendsTitles && { 'icy-metaint': metaInterval }),
@@ -151,6 +161,7 @@ export class Standin {
       // Stations share their tunes, so each starts at a place of its own.
       onAirSeconds: isOgg ? undefined : this.secondsOnAir + (crc32(this.station.id) % 1000),
       burstBytes,
+      preRoll: this.options.preRoll,
       metadata: sendsTitles
         ? { interval: metaInterval, title: () => this.encodedTitle }
         : undefined,

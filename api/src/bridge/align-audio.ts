@@ -1,9 +1,5 @@
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
 
-/** MP3 and AAC show their frames well within this; a stream that does not is something else. */
-const MAX_SEARCH_BYTES = 16 * 1024;
-const OTHER_FORMAT = /^(?:OggS|fLaC|RIFF)/;
-
 /**
  * Drops what comes before the first whole MP3 or AAC frame: Chromium takes seconds to start a
  * stream that begins in mid-frame, as Icecast's do. Any other format passes unchanged.
@@ -24,7 +20,7 @@ export async function* alignAudio(body: AsyncIterable<Uint8Array>): AsyncIterabl
       yield Buffer.concat(frames.map((frame) => frame.bytes));
     } else if (mode === 'searching') {
       held = Buffer.concat([held, chunk]);
-      if (held.length >= MAX_SEARCH_BYTES || OTHER_FORMAT.test(held.toString('latin1', 0, 4))) {
+      if (reader.isOtherFormat) {
         mode = 'unchanged';
         yield held;
       }

@@ -74,6 +74,7 @@ async function relay(url: string, use: Use, reply: FastifyReply): Promise<Fastif
     ...SAFETY_HEADERS,
     'content-type': harmlessType(stream),
     ...(use === 'raw' && stream.metaInterval > 0 && { 'icy-metaint': stream.metaInterval }),
+    ...(use === 'raw' && stream.declaredBytes && { 'content-length': stream.declaredBytes }),
   });
   // On a break the pipeline destroys the response, and that is how the page hears of it.
   await pipeline(use === 'raw' ? stream.body : alignAudio(stream.body), reply.raw).catch(() => {});

@@ -19,6 +19,7 @@ export const playerText = defineText(
       connecting: 'Connecting…',
       stalled: 'Buffering…',
       offline: commonText.en.offline,
+      stillTrying: 'Station unavailable. Still trying…',
       unavailable: 'Station unavailable',
       listUnavailable: 'No station in this list is available',
       paused: 'Paused',
@@ -41,6 +42,7 @@ export const playerText = defineText(
       connecting: 'Σύνδεση…',
       stalled: 'Φόρτωση…',
       offline: commonText.el.offline,
+      stillTrying: 'Μη διαθέσιμος σταθμός. Η προσπάθεια συνεχίζεται…',
       unavailable: 'Μη διαθέσιμος σταθμός',
       listUnavailable: 'Κανένας σταθμός της λίστας δεν είναι διαθέσιμος',
       paused: 'Σε παύση',
@@ -49,13 +51,12 @@ export const playerText = defineText(
 );
 
 export type PlayerText = typeof playerText.en;
-type Phase = keyof PlayerText['status'] | 'retrying' | 'playing' | 'idle';
+type Status =
+  | { phase: 'retrying'; retry: number }
+  | { phase: keyof PlayerText['status'] | 'playing' | 'idle'; retry?: undefined };
 
 /** What to say in place of the song. Undefined while all is well. */
-export function statusLine(
-  { phase, retry }: { phase: Phase; retry: number },
-  text: PlayerText,
-): string | undefined {
+export function statusLine({ phase, retry }: Status, text: PlayerText): string | undefined {
   if (phase === 'playing' || phase === 'idle') return undefined;
   return phase === 'retrying' ? text.retrying(retry) : text.status[phase];
 }

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { Emitter } from '@/core/platform/emitter';
 import { Backend } from '@/core/platform/network/backend';
 import { fetchTransport } from '@/core/platform/network/fetch-transport';
@@ -5,14 +6,21 @@ import { createQueryClient } from '@/core/platform/network/query-client';
 import type { Traffic } from '@/core/platform/network/traffic';
 import { watchNetwork } from '@/core/platform/network/watch-network';
 import { SoundFocus } from '@/core/platform/sound-focus';
+import { steadyClock } from '@/core/platform/steady-clock';
 import { DeviceCache } from '@/core/platform/storage/device-cache';
 import { KeyValueStore } from '@/core/platform/storage/key-value';
 import { openUserDatabase } from '@/core/platform/storage/user-database';
 import { Toasts } from '@/core/platform/toasts';
-import { createRadio } from '@/core/radio/create-radio';
-import { createStationAccess } from '@/core/radio/create-station-access';
+import { drivePlayback, wantedQuality } from '@/core/radio/drive-playback';
+import { followFavourites } from '@/core/radio/favourites-list';
 import { rememberLastStation } from '@/core/radio/last-station';
+import { keepLockScreenCurrent } from '@/core/radio/lock-screen';
+import { Playback } from '@/core/radio/playback';
+import { ExpoRadioOutput } from '@/core/radio/player/expo-radio-output';
+import { platformSinks } from '@/core/radio/player/platform-sinks';
+import { reachStations } from '@/core/radio/reach-stations';
 import { HeardSongs } from '@/core/radio/recent-songs';
+import { Titles } from '@/core/radio/titles/titles';
 import { announceRecordings } from '@/core/recordings/announce-recordings';
 import { BroadcastRecorder } from '@/core/recordings/broadcast-recorder';
 import { openAudioFolder } from '@/core/recordings/open-audio-folder';
@@ -41,7 +49,7 @@ interface RunningServices {
 
 /** Keep constructors cheap: all of this runs before Home is drawn. */
 export function createServices(): RunningServices {
-  const now = (): number => Date.now();
+  const now = steadyClock();
   const preferences = new KeyValueStore('settings');
   const launchValues = new KeyValueStore('cache');
   const savedAnswers = new DeviceCache(launchValues);
@@ -63,30 +71,36 @@ export function createServices(): RunningServices {
   const videos = new Videos(sources);
   const favourites = new Favourites(userDatabase, catalogue);
 
-  const access = createStationAccess(backend);
-  const radio = createRadio({
-    backend,
-    network,
-    access,
-    settings,
-    soundFocus,
-    traffic,
-    memory: launchValues,
+  const feedParts = {
+    access: reachStations(backend, network),
+    now,
+    transport: fetchTransport,
+    wantedQuality: () => wantedQuality(settings, network),
+  };
+  const radioOutput = new ExpoRadioOutput(now);
+  const titles = new Titles();
+  const playback = new Playback({
+    ...feedParts,
+    output: radioOutput,
+    sinks: platformSinks,
+    titles,
+    backendAnswers: (signal) => backend.answers(signal),
+    isOnline: () => network.store.getState().online,
+    isOnCellular: () => network.store.getState().kind === 'cellular',
+    isScreenOff: () => AppState.currentState === 'background',
+    onBytes: (kind, count) => traffic.emit(kind, count),
   });
-  const { playback, titles, freeLockScreen } = radio;
 
   const recordingLibrary = new RecordingLibrary(userDatabase, audioFolder);
   const broadcastRecorder = new BroadcastRecorder({
-    access,
+    ...feedParts,
     audioFolder,
-    now,
     playback,
     recordingLibrary,
-    titles,
-    transport: fetchTransport,
     onBytes: (count) => traffic.emit('recording', count),
   });
   const recordingGuard = new RecordingGuard(broadcastRecorder);
+  const freeLockScreen = (): void => radioOutput.release();
   const recordingParts = {
     audioFolder,
     freeLockScreen,
@@ -119,13 +133,16 @@ export function createServices(): RunningServices {
     toasts,
     traffic,
     unlock,
-    usageCounter: new UsageCounter(new UsageLog(userDatabase), now),
+    usageCounter: new UsageCounter(new UsageLog(userDatabase), () => Date.now()),
     videos,
     voiceRecorder,
   };
 
-  rememberLastStation(playback, catalogue, launchValues);
-  radio.ticks.subscribe(() => broadcastRecorder.tick());
+  drivePlayback({ ...services, radioOutput });
+  keepLockScreenCurrent({ ...services, radioOutput });
+  rememberLastStation({ ...services, launchValues });
+  followFavourites(services);
+  radioOutput.ticks.subscribe(() => broadcastRecorder.tick());
   announceRecordings(services);
   const stops = [catalogue.keepFresh(), followUsage(services)];
 
@@ -134,7 +151,8 @@ export function createServices(): RunningServices {
     dispose() {
       voiceRecorder.stop();
       recordingPlayer.dispose();
-      radio.dispose();
+      playback.pause();
+      radioOutput.release();
       for (const stop of stops) stop();
       network.dispose();
     },

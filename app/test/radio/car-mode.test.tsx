@@ -39,6 +39,14 @@ test('car mode starts the top station, keeps the screen awake, and leaves on a s
   expect(audioSystem.sounding).toEqual([standins.b.url]);
 });
 
+test('with nothing chosen, Next plays the station after the one that is shown', async () => {
+  const { standins } = await startServers({ stations: { a: {}, b: {}, c: {} } });
+  await launchApp('/car');
+  await eventually(() => screen.getByText('Stand-in a'));
+  await press('Next station');
+  await eventually(() => expect(audioSystem.sounding).toEqual([standins.b.url]));
+});
+
 test('with no stations at all it says why, and can still be left', async () => {
   await (await startServers({ stations: { a: {} } })).stopBackend();
   await launchApp('/car');

@@ -1,70 +1,94 @@
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
-import { BURST_SECONDS, settle, SimulatedPhone, STATION } from './simulated-phone';
+import { clip, id3Tag, originOf } from '../radio/simulator/broadcast';
+import { urlOf } from '../radio/simulator/radio';
+import { settle, SimulatedPhone, STATION } from './simulated-phone';
 
 const HOURS_3 = 3 * 60 * 60;
+const A = urlOf('a');
 
-async function recording(seconds, options) {
-  const phone = await new SimulatedPhone(options).launch();
+async function recording(seconds, usual, sinksDo = 'work') {
+  const phone = await new SimulatedPhone(usual).launch();
+  phone.radio.player.sinksDo = sinksDo;
   await phone.record();
   await phone.pass(seconds);
   return phone;
 }
 
-/** The one recording ended for this reason, and holds exactly the station's first frames. */
+/** The one recording ended for this reason, and holds an unbroken run of whole frames. */
 async function expectSaved(phone, reason, durationSec) {
   await settle();
   expect(phone.endings.map((ending) => ending.reason)).toEqual([reason]);
   expect(phone.entries).toMatchObject([{ kind: 'broadcast', title: STATION.name, durationSec }]);
-  expect(phone.signal.aborted).toBe(true);
   expect(phone.recorder.store.getState().active).toBeUndefined();
 
   const file = phone.bytesOf(phone.entries[0].filePath);
   const reader = new FrameReader();
-  const frames = reader.push(file).map((_, index) => phone.tune[index % phone.tune.length].bytes);
-  expect(file.equals(Buffer.concat(frames))).toBe(true);
+  const frames = reader.push(file);
+  const numbers = frames.map((frame) => originOf(frame).liveAt / frame.seconds);
+  expect(numbers.filter((number, n) => Math.round(number - numbers[0]) !== n)).toEqual([]);
   expect(Math.round(reader.seconds)).toBe(durationSec);
-  expect(phone.entries[0].sizeBytes).toBe(file.length);
+  expect([phone.entries[0].sizeBytes, frames.length * frames[0].bytes.length]).toEqual([
+    file.length,
+    file.length,
+  ]);
+  return frames;
 }
 
-test('30 s of recording keeps the opening burst and is cut to 30 s', async () => {
-  const phone = await recording(30);
-  expect(phone.recorder.store.getState().active).toEqual({ stationName: 'Ράδιο Α', seconds: 30 });
+test.each(['mp3', 'aac'])(
+  '30 s of %s begin with what is heard, and open no connection',
+  async (codec) => {
+    const phone = await recording(30, {
+      codec,
+      burstSeconds: 16,
+      titleAt: () => 'A - B',
+      metaInterval: 333,
+    });
+    const { stationName, seconds } = phone.recorder.store.getState().active;
+    expect([stationName, seconds >= 29]).toEqual(['Ράδιο Α', true]);
+    await phone.stop();
+    const [first] = await expectSaved(phone, 'stopped', 30);
+    expect(originOf(first).liveAt).toBeCloseTo(
+      originOf(phone.radio.player.heard[phone.heardBefore]).liveAt,
+      1,
+    );
+    expect(phone.entries[0].filePath).toBe(`${phone.entries[0].id}.${codec}`);
+    expect([phone.radio.urls, phone.receivedBytes]).toEqual([[A], 0]);
+  },
+);
+
+test.each(['mp3', 'aac'])(
+  '%s runs on through 100 mended drops, with no repeat and no hole',
+  async (codec) => {
+    const phone = await recording(0, { codec, kbps: 32 });
+    for (let drop = 0; drop < 100; drop++) {
+      phone.radio.network.cut(drop % 2 ? 'closed' : 'reset');
+      await phone.pass(2.3, 0.1);
+    }
+    await phone.stop();
+    await expectSaved(phone, 'stopped', 230);
+    expect(phone.radio.urls).toHaveLength(101);
+  },
+);
+
+test('a pre-roll with cover art is recorded, and a change of format begins a new file', async () => {
+  const preRoll = Buffer.concat([id3Tag(140_000), clip('advert', 6, { sampleRate: 32_000 })]);
+  const phone = await recording(10, { preRoll });
   await phone.stop();
-  await expectSaved(phone, 'stopped', 30);
-  expect(phone.entries[0].filePath).toBe(`${phone.entries[0].id}.mp3`);
-  expect(phone.receivedBytes).toBeGreaterThan(34 * 16_000);
+  const formats = [...phone.files.keys()].map(
+    (name) => new Set(new FrameReader().push(phone.bytesOf(name)).map(({ seconds }) => seconds)),
+  );
+  expect(formats).toEqual([new Set([0.036]), new Set([0.024])]);
+  expect(phone.entries[0].durationSec + phone.entries[1].durationSec).toBe(10);
 });
 
-test('an audio/aacp stream is saved as .aac, from a frame', async () => {
-  const phone = await recording(5, {
-    tune: 'tune-64.aac',
-    headers: { 'content-type': 'audio/aacp' },
-  });
+test('in direct play it has a feed of its own, which mends and is counted', async () => {
+  const phone = await recording(10, undefined, 'missing');
+  phone.radio.network.requests.at(-1).connection.serverEnded('reset', phone.radio.network.now);
+  await phone.pass(10.4);
   await phone.stop();
-  await expectSaved(phone, 'stopped', 5);
-  expect(phone.entries[0].filePath).toMatch(/\.aac$/);
-});
-
-test('metadata every 16 bytes, split across chunks, leaves exactly the audio', async () => {
-  const headers = { 'content-type': 'audio/mpeg', 'icy-metaint': '16' };
-  const phone = await new SimulatedPhone({ headers }).launch();
-  await phone.record({ isSilent: true });
-  const audio = Buffer.concat(phone.tune.slice(0, 80).map(({ bytes }) => bytes));
-  const title = Buffer.from("\x02StreamTitle='A - B';".padEnd(33, '\0'));
-  const parts = [];
-  for (let at = 0; at < audio.length; at += 16) {
-    parts.push(audio.subarray(at, at + 16));
-    if (at + 16 <= audio.length) parts.push(at % 1600 === 0 ? title : Buffer.of(0));
-  }
-  const stream = Buffer.concat(parts);
-  for (let at = 0; at < stream.length; at += 23)
-    phone.connection.send(stream.subarray(at, at + 23));
-  phone.connection.send('end');
-  await settle();
-
-  await expectSaved(phone, 'dropped', 2);
-  expect(phone.bytesOf(phone.entries[0].filePath).equals(audio)).toBe(true);
-  expect(phone.tracks[0]).toMatchObject({ artist: 'A', title: 'B' });
+  await expectSaved(phone, 'stopped', 20);
+  expect(phone.receivedBytes).toBeGreaterThan(20 * 16_000);
+  expect(phone.radio.openUrls).toEqual([A]);
 });
 
 test('two recordings in one minute are two files, and only one runs at a time', async () => {
@@ -79,59 +103,50 @@ test('two recordings in one minute are two files, and only one runs at a time', 
 });
 
 test.each([
-  ['station-changed', { phase: 'connecting', station: { id: 'b' } }, 10],
-  ['paused', { phase: 'paused' }, 10],
-  ['paused', { phase: 'idle', station: undefined }, 10],
-  ['dropped', { phase: 'retrying' }, 10 + BURST_SECONDS],
-  ['dropped', { phase: 'offline' }, 10 + BURST_SECONDS],
-])('%s (%j) saves it up to that point, and nothing later', async (reason, change, seconds) => {
+  ['next', 'station-changed'],
+  ['pause', 'paused'],
+  ['stop', 'paused'],
+])('%s saves it up to that point, and nothing later', async (command, reason) => {
   const phone = await recording(10);
-  phone.playback.setState(change);
+  phone.radio.playback[command]();
   await phone.pass(5);
-  await expectSaved(phone, reason, seconds);
+  await expectSaved(phone, reason, 10);
 });
 
-test.each(['end', 'reset'])('a connection that meets its %s keeps all it brought', async (how) => {
+test('a station that goes away leaves all that was heard of it', async () => {
   const phone = await recording(10);
-  phone.connection.send(how);
-  await expectSaved(phone, 'dropped', 10 + BURST_SECONDS);
+  phone.radio.network.change(A, { status: 404 });
+  await phone.pass(6);
+  await expectSaved(phone, 'dropped', 14);
   expect(phone.recorder.store.getState().interrupted.reason).toBe('dropped');
 });
 
-test('a short stall is outlasted, and a connection that stays silent is given up', async () => {
+test('a tunnel that the connection survives leaves no hole', async () => {
   const phone = await recording(10);
-  phone.playback.setState({ phase: 'stalled' });
-  await phone.pass(5, { isSilent: true });
-  await phone.pass(5);
-  await phone.pass(20, { isSilent: true });
-  await expectSaved(phone, 'dropped', 20 + BURST_SECONDS);
+  phone.radio.network.tunnel(7);
+  await phone.pass(20);
+  await phone.stop();
+  await expectSaved(phone, 'stopped', Math.round(30 - phone.radio.gapSeconds));
+  expect(phone.radio.gapSeconds).toBeGreaterThan(2);
 });
 
 test('it stops at 3 hours, never holding more than seconds of audio', async () => {
-  const phone = await new SimulatedPhone({ tune: 'tune-32.aac' }).launch();
-  await phone.record();
-  await phone.pass(HOURS_3 - 10, { stride: 10 });
-  const [name] = phone.files.keys();
-  expect(phone.endings).toEqual([]);
-  expect(phone.receivedBytes - (await phone.folder.size(name))).toBeLessThan(10 * 4500);
-  await phone.pass(20, { stride: 10 });
+  const phone = await recording(0, { codec: 'tiny' });
+  await phone.pass(HOURS_3 - 10, 1);
+  const written = new FrameReader();
+  written.push(phone.bytesOf([...phone.files.keys()][0]));
+  expect(written.seconds).toBeGreaterThan(HOURS_3 - 15);
+  await phone.pass(20, 1);
   await expectSaved(phone, 'time-limit', HOURS_3);
-});
-
-test('a server that sends far ahead of the clock is written out, not held', async () => {
-  const phone = await recording(0);
-  phone.sendUpTo(300);
-  await settle();
-  await phone.stop();
-  await expectSaved(phone, 'stopped', 240);
 });
 
 test('it stops below 200 MB free, and will not start again', async () => {
   const phone = await recording(10);
   phone.freeBytes = 200_000_000;
   await phone.pass(10);
+  expect(phone.endings).toEqual([]);
   phone.freeBytes -= 1;
-  await phone.pass(2);
+  await phone.pass(3);
   await expectSaved(phone, 'low-storage', 22);
 
   await phone.record();
@@ -140,14 +155,14 @@ test('it stops below 200 MB free, and will not start again', async () => {
 });
 
 test('a failed write keeps what was written, even if the row can no longer be saved', async () => {
-  const phone = await recording(10);
+  const phone = await recording(12);
   Object.assign(phone, { failsWrites: true, failsRows: true });
   await phone.pass(4);
-  await expectSaved(phone, 'write-failed', 10);
+  await expectSaved(phone, 'write-failed', 11);
 
   phone.failsRows = false;
   await phone.launch();
-  expect(await phone.rows()).toMatchObject([{ state: 'saved', durationSec: 10 }]);
+  expect(await phone.rows()).toMatchObject([{ state: 'saved', durationSec: 11 }]);
 });
 
 test.each(['failsWrites', 'failsRows'])(
@@ -161,32 +176,15 @@ test.each(['failsWrites', 'failsRows'])(
   },
 );
 
-test('what cannot be recorded is refused with its reason', async () => {
+test.each([
+  ['HLS', { body: '#EXTM3U\n#EXT-X-VERSION:3\n1.aac' }, 'unsupported'],
+  ['Ogg', { body: Buffer.alloc(4096, 'OggS\0') }, 'unsupported'],
+  ['a dead station', { status: 404 }, 'not-playing'],
+])('%s is refused with its reason', async (_name, server, reason) => {
   const phone = await new SimulatedPhone().launch();
-  phone.titles.setState({ stream: { format: 'hls' } });
+  phone.radio.network.change(A, { ...server, playsAs: urlOf('b') });
   await phone.record();
-  phone.titles.setState({ stream: undefined });
-  for (const [type, body] of [
-    ['application/ogg', Buffer.alloc(4096, 'OggS\0')],
-    ['audio/flac', Buffer.alloc(70_000, 1)],
-  ]) {
-    phone.headers = { 'content-type': type };
-    await phone.record({ isSilent: true });
-    phone.connection.send(body);
-    await settle();
-  }
-  phone.playback.setState({ phase: 'paused' });
-  await phone.record();
-
-  const reasons = phone.endings.map(({ reason }) => reason);
-  expect(reasons).toEqual(['unsupported', 'unsupported', 'unsupported', 'not-playing']);
+  await phone.pass(2);
+  expect(phone.endings.map((ending) => ending.reason)).toEqual([reason]);
   expect([await phone.rows(), phone.files.size]).toEqual([[], 0]);
-});
-
-test('a web page is never recorded', async () => {
-  const phone = await new SimulatedPhone({ headers: { 'content-type': 'text/html' } }).launch();
-  await phone.record({ isSilent: true });
-  phone.connection.send(Buffer.from('<!doctype html><html>'.padEnd(4096)));
-  await settle();
-  expect(phone.endings).toEqual([{ reason: 'dropped', saved: undefined }]);
 });

@@ -1,4 +1,6 @@
+import { MediaControls } from './fake-media-controls';
 import { FakePlayer } from './fake-player';
+import { FakePlaylist } from './fake-playlist';
 import { recorderClass } from './fake-recorder';
 
 export { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from './fake-recorder';
@@ -9,34 +11,28 @@ export const { RecordingPresets } = jest.requireActual(
 /** The phone's audio system, for a test to act on. */
 export const audioSystem = {
   players: new Set(),
-  mode: undefined,
-  isInCall: false,
-  isLocked: false,
-  fileSeconds: 2,
 
-  /** The player that holds the lock screen. */
+  /** The player that has a station's audio. */
   get radio() {
-    return [...this.players].find((player) => player.lockScreen);
+    return [...this.players].find((player) => player.isStream);
   },
-  /** The addresses that can be heard. */
+  get lockScreen() {
+    return this.controls.holder?.lockScreen;
+  },
+  /** The addresses whose audio can be heard. */
   get sounding() {
-    return [...this.players].filter((p) => p.playing && p.uri !== 'asset').map((p) => p.uri);
+    const audible = [...this.players].filter(({ isPlaying, uri }) => isPlaying && uri !== 'asset');
+    return audible.map(({ audio }) => audio.origin);
   },
   get isAnythingPlaying() {
-    return [...this.players].some((player) => player.playing);
+    return [...this.players].some((player) => player.isPlaying);
   },
 
-  lockScreenPause() {
-    this.radio.setIntent(false);
-  },
-  lockScreenPlay() {
-    this.radio.setIntent(true);
-  },
   /** A call pauses only the players that are audibly playing. */
   startCall() {
     this.isInCall = true;
     for (const player of this.players) {
-      if (!player.playing) continue;
+      if (!player.isPlaying) continue;
       player.awaitsFocus = true;
       player.setIntent(false);
     }
@@ -44,28 +40,33 @@ export const audioSystem = {
   endCall() {
     this.isInCall = false;
     for (const player of this.players) {
-      if (player.awaitsFocus) player.setIntent(true);
+      if (player.awaitsFocus) player.play();
       player.awaitsFocus = false;
     }
   },
-  /** Unplugged headphones do the same. */
-  otherAppTakesOver() {
+  /** Another app's sound does the same. Neither cancels the resuming after a call. */
+  unplugHeadphones() {
     for (const player of this.players) player.setIntent(false);
   },
 
   reset() {
     for (const player of this.players) player.release();
-    Object.assign(this, { mode: undefined, isInCall: false, isLocked: false, fileSeconds: 2 });
+    Object.assign(this, {
+ controls: new MediaControls(this),
+  mode: undefined,
+  isInCall: false,
+  isLocked: false,
+  fileSeconds: 2,
+  /** How long an event waits in the queue to JavaScript. */
+  eventDelayMs: 5,
+  statusReads: 0,
+});
   },
 };
 
 export const AudioModule = { AudioRecorder: recorderClass(audioSystem) };
-
-export function createAudioPlayer(source, options) {
-  const player = new FakePlayer(audioSystem, source, options);
-  audioSystem.players.add(player);
-  return player;
-}
+export const createAudioPlayer = (source, options) => new FakePlayer(audioSystem, source, options);
+export const createAudioPlaylist = (options) => new FakePlaylist(audioSystem, options);
 
 /** Replaces the whole mode, as the library does. */
 export async function setAudioModeAsync(mode) {

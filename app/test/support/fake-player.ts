@@ -1,21 +1,23 @@
 // expo-audio's player as its Kotlin and Swift behave. It downloads from real sockets, runs on
 // timers that the app can't freeze, and queues events that don't say which source they are about.
 import { Platform } from 'react-native';
+import { PlayerDownload } from './player-download';
 
-const { timers, fetch } = globalThis.outside;
+const { timers } = globalThis.outside;
 const IS_ANDROID = Platform.OS === 'android';
-const BYTES_PER_SECOND = 16_000;
-const CLIP_SECONDS = 2;
 const PUMP_MS = 20;
+/** ExoPlayer tries a failing address again for this long before it reports it. */
+const ERROR_AFTER_MS = IS_ANDROID ? 3000 : 0;
+/** The audio that a player wants before it starts, and before it goes on after running dry. */
+const WANTED_SECONDS = IS_ANDROID ? { atFirst: 1, again: 2 } : { atFirst: 12, again: 12 };
 
 export class FakePlayer {
+  statusEvent = 'playbackStatusUpdate';
+  clipSeconds = 2;
   /** Every http address that this player was given. */
   requested = [];
-  /** How often the lock screen has gone to the network for a picture. */
-  artworkDownloads = 0;
   uri = null;
   loop = false;
-  lockScreen = null;
   /** Paused by a call, and due to resume after it. */
   awaitsFocus = false;
   wantsToPlay = false;
@@ -26,15 +28,25 @@ export class FakePlayer {
   constructor(system, source, { updateInterval = 500 } = {}) {
     Object.assign(this, { system, updateInterval, pumpedAt: Date.now(), reportedAt: 0 });
     this.pump = timers.setInterval(() => this.advance(), PUMP_MS);
+    system.players.add(this);
+    system.controls.addSession(this);
     if (source) this.replace(source);
   }
 
-  get playing() {
+  get isPlaying() {
     return this.wantsToPlay && this.state === 'ready';
   }
 
+  get playing() {
+    return this.read(this.isPlaying);
+  }
+
+  get currentStatus() {
+    return this.read(this.status());
+  }
+
   get duration() {
-    return this.isStream || this.isUnseekable ? 0 : (this.seconds ?? 0);
+    return this.isStream || this.isUnseekable ? 0 : (this.audio?.seconds ?? 0);
   }
 
   /** ExoPlayer finds no length in raw AAC, and any seek in it goes to the start. */
@@ -46,36 +58,51 @@ export class FakePlayer {
     return /^https?:/.test(this.uri ?? '');
   }
 
-  get currentStatus() {
-    const { currentTime, duration, state, playing, wantsToPlay } = this;
+  /** Each of the app's reads blocks its JavaScript. */
+  read(value) {
+    if (!this.system.players.has(this)) throw new Error('This shared object was released');
+    this.system.statusReads += 1;
+    return value;
+  }
+
+  status() {
+    const { currentTime, duration, state, isPlaying, wantsToPlay } = this;
     const isBuffering = state === 'buffering';
     const common = { currentTime, duration, isBuffering, didJustFinish: false, error: null };
     if (IS_ANDROID) {
       // While it buffers, the library repeats what it last knew.
-      const said = isBuffering ? Boolean(this.wasPlaying) : playing;
-      const timeControlStatus = said ? 'playing' : 'paused';
+      const playing = isBuffering ? Boolean(this.wasPlaying) : isPlaying;
+      const timeControlStatus = playing ? 'playing' : 'paused';
       const isLoaded = state === 'ready' || state === 'ended';
-      return { ...common, playing: said, timeControlStatus, playbackState: state, isLoaded };
+      return { ...common, playing, timeControlStatus, playbackState: state, isLoaded };
     }
     const waiting = wantsToPlay && isBuffering ? 'waitingToPlayAtSpecifiedRate' : 'paused';
     return {
       ...common,
-      playing,
-      timeControlStatus: playing ? 'playing' : waiting,
+      playing: isPlaying,
+      timeControlStatus: isPlaying ? 'playing' : waiting,
       reasonForWaitingToPlay: waiting === 'paused' ? 'unknown' : 'toMinimizeStalls',
       playbackState: 'readyToPlay',
-      isLoaded: this.seconds > 0,
+      isLoaded: Boolean(this.isItemReady),
     };
   }
 
-  addListener(_name, listener) {
-    this.listeners.add(listener);
-    return { remove: () => this.listeners.delete(listener) };
+  addListener(name, listener) {
+    const entry = { name, listener };
+    this.listeners.add(entry);
+    return { remove: () => this.listeners.delete(entry) };
   }
 
   play() {
-    if (IS_ANDROID && this.system.isInCall) this.awaitsFocus = true;
-    else this.setIntent(true);
+    if (this.system.isInCall) {
+      this.awaitsFocus ||= IS_ANDROID;
+      return;
+    }
+    const wasPlaying = this.isPlaying;
+    // On iOS this is `playImmediately`, which forces a start only if there is audio.
+    const hasAudio = this.isItemReady && this.audio.seconds > this.currentTime;
+    if (!IS_ANDROID && this.state === 'buffering' && hasAudio) this.state = 'ready';
+    this.setIntent(true, wasPlaying);
   }
 
   pause() {
@@ -84,21 +111,15 @@ export class FakePlayer {
   }
 
   replace(source) {
-    const wasPlaying = this.playing;
-    this.download?.abort();
-    this.uri = source?.uri ?? (typeof source === 'string' ? source : source && 'asset');
-    Object.assign(this, { currentTime: 0, seconds: 0, isComplete: false });
-    this.state = source ? 'buffering' : 'idle';
+    if (!IS_ANDROID && this.isPlaying) this.startsWhenReady = true;
     if (!IS_ANDROID || !source) this.wantsToPlay = false;
-    if (!IS_ANDROID && wasPlaying) this.startsWhenReady = true;
     if (IS_ANDROID && !source) this.awaitsFocus = false;
-    if (this.isStream) void this.connect(source);
-    else if (source)
-      Object.assign(this, {
-        seconds: this.uri.startsWith('file:') ? this.system.fileSeconds : CLIP_SECONDS,
-        isComplete: true,
-      });
-    if (IS_ANDROID) this.emit();
+    this.source = source;
+    this.uri = source?.uri ?? (typeof source === 'string' ? source : source && 'asset');
+    if (this.isStream) this.requested.push(this.uri);
+    if (source) return this.load();
+    this.unload(IS_ANDROID ? 'ended' : 'idle');
+    if (IS_ANDROID) this.emit({ didJustFinish: true });
   }
 
   async seekTo(seconds) {
@@ -109,8 +130,8 @@ export class FakePlayer {
   }
 
   setActiveForLockScreen(isActive, metadata, options) {
-    if (IS_ANDROID && this.system.isLocked) throw new Error('No service starts in the background');
-    this.lockScreen = isActive ? { metadata, options } : null;
+    if (isActive) this.system.controls.hold(this, { metadata, options });
+    else this.clearLockScreenControls();
   }
 
   updateLockScreenMetadata(metadata) {
@@ -118,7 +139,7 @@ export class FakePlayer {
   }
 
   clearLockScreenControls() {
-    this.lockScreen = null;
+    this.system.controls.clear(this);
   }
 
   /** Unregisters the player, and frees nothing. */
@@ -126,81 +147,75 @@ export class FakePlayer {
 
   release() {
     timers.clearInterval(this.pump);
-    this.download?.abort();
+    this.unload('idle');
     this.listeners.clear();
     this.system.players.delete(this);
+    this.system.controls.removeSession(this);
   }
 
   /** What the system does to a player, as opposed to the app's `play` and `pause`. */
-  setIntent(wantsToPlay) {
-    const before = this.playing;
+  setIntent(wantsToPlay, wasPlaying = this.isPlaying) {
     this.wantsToPlay = wantsToPlay;
-    if (this.playing === before) return;
-    this.wasPlaying = this.playing;
+    if (this.isPlaying === wasPlaying) return;
+    this.wasPlaying = this.isPlaying;
+    if (this.isPlaying) this.system.controls.notePlaying(this);
+    // iOS has no event for a pause.
+    if (IS_ANDROID || this.isPlaying) this.emit();
+  }
+
+  /** Media3's `stop()`, after which only a session's Play prepares the player again. */
+  stop() {
+    this.unload('idle');
     this.emit();
   }
 
   /** iOS drops an item that fails in mid-play from its queue, and the library sends no error. */
-  loseItem() {
-    this.download.abort();
-    Object.assign(this, { state: 'idle', seconds: 0, currentTime: 0, wasPlaying: false });
-    if (IS_ANDROID) return this.emit({ error: 'Source error' });
-    this.wantsToPlay = false;
+  fail() {
+    const isSilent = !IS_ANDROID && this.isItemReady;
+    this.unload('idle');
+    if (!IS_ANDROID) this.wantsToPlay = false;
+    if (!isSilent) this.emit({ error: 'Source error' });
     this.emit();
   }
 
-  // No logo ever loads here. Android tries an address once, and iOS again at every event.
-  downloadArtwork() {
-    const address = this.lockScreen?.metadata.artworkUrl;
-    if (!address?.startsWith('http') || (IS_ANDROID && address === this.triedArtwork)) return;
-    this.triedArtwork = address;
-    this.artworkDownloads += 1;
+  load() {
+    const { wasPlaying } = this;
+    this.unload('buffering');
+    const seconds = this.uri.startsWith('file:') ? this.system.fileSeconds : this.clipSeconds;
+    const audio = this.isStream
+      ? new PlayerDownload(this.source)
+      : { origin: this.uri, seconds, end: 'complete' };
+    Object.assign(this, { audio, wasPlaying });
+    if (IS_ANDROID) this.emit();
   }
 
-  emit(extra) {
-    this.downloadArtwork();
-    const status = { ...this.currentStatus, ...extra };
-    timers.setImmediate(() => this.listeners.forEach((listener) => listener(status)));
+  unload(state) {
+    this.audio?.cancel?.();
+    Object.assign(this, { state, audio: undefined, currentTime: 0 });
+    this.isItemReady = this.wasPlaying = false;
   }
 
-  async connect(source) {
-    const { signal } = (this.download = new AbortController());
-    this.requested.push(this.uri);
-    try {
-      const headers = { 'User-Agent': 'Mozilla/5.0', ...source.headers };
-      const response = await fetch(this.uri, { signal, headers });
-      if (!/^audio\/(mpeg|aac)/.test(response.headers.get('content-type'))) throw new Error();
-      for await (const chunk of response.body) this.seconds += chunk.length / BYTES_PER_SECOND;
-      this.isComplete = !signal.aborted;
-    } catch {
-      if (signal.aborted) return;
-      this.download.abort();
-      this.state = 'idle';
-      this.wasPlaying = false;
-      if (!IS_ANDROID) this.wantsToPlay = false;
-      this.emit({ error: 'Source error' });
-    }
+  emit(extra, name = this.statusEvent) {
+    this.system.controls.noteEvent(this);
+    const event = { ...this.status(), ...extra };
+    timers.setTimeout(() => {
+      for (const entry of this.listeners) if (entry.name === name) entry.listener(event);
+    }, this.system.eventDelayMs);
   }
 
   advance() {
     const now = Date.now();
     const elapsed = (now - this.pumpedAt) / 1000;
     this.pumpedAt = now;
-    if (this.state === 'buffering' && this.seconds - this.currentTime >= 1) {
-      this.state = 'ready';
-      if (this.startsWhenReady) this.wantsToPlay = true;
-      this.startsWhenReady = false;
-      this.wasPlaying = this.playing;
-      return this.emit();
-    }
-    if (!this.playing) return;
+    if (this.state === 'buffering') return this.fillBuffer(now);
+    if (!this.isPlaying) return;
 
-    this.currentTime = Math.min(this.seconds, this.currentTime + elapsed);
-    if (this.currentTime < this.seconds) {
+    this.currentTime = Math.min(this.audio.seconds, this.currentTime + elapsed);
+    if (this.currentTime < this.audio.seconds) {
       if (now - this.reportedAt < this.updateInterval) return;
       this.reportedAt = now;
       this.emit();
-    } else if (!this.isComplete) {
+    } else if (this.audio.end !== 'complete') {
       this.state = 'buffering';
       if (IS_ANDROID) this.emit();
     } else if (this.loop) {
@@ -211,5 +226,26 @@ export class FakePlayer {
       if (!IS_ANDROID) this.wantsToPlay = false;
       this.emit({ didJustFinish: true, playing: false });
     }
+  }
+
+  fillBuffer(now) {
+    const { seconds, end, brokenAt } = this.audio;
+    const held = seconds - this.currentTime;
+    if (end === 'broken' && held === 0) {
+      // ExoPlayer drains its buffer, reconnects by itself, and counts from 0 again.
+      if (IS_ANDROID && seconds > 0) this.load();
+      else if (now - brokenAt >= ERROR_AFTER_MS) this.fail();
+      return;
+    }
+    const becomesReady = !this.isItemReady && seconds > 0;
+    this.isItemReady ||= becomesReady;
+    if (end || held >= WANTED_SECONDS[this.currentTime > 0 ? 'again' : 'atFirst']) {
+      this.state = 'ready';
+      this.wantsToPlay ||= Boolean(this.startsWhenReady);
+      this.startsWhenReady = false;
+      this.wasPlaying = this.isPlaying;
+      if (this.isPlaying) this.system.controls.notePlaying(this);
+      this.emit();
+    } else if (becomesReady && !IS_ANDROID) this.emit();
   }
 }

@@ -1,16 +1,25 @@
 import { AppState } from 'react-native';
 import { audioSystem } from './fake-expo-audio';
+import { downloads } from './fake-expo-fetch';
+import { tcpSockets } from './fake-tcp-sockets';
 
 const { timers } = globalThis.outside;
-const appTimers = new Map();
+const appTimers = new Set();
+/** Those that fell due while frozen, which fire on unlocking. */
+const overdue = new Map();
 let areTimersFrozen = false;
 
 // The app's timers are real until the phone locks.
-for (const name of ['setTimeout', 'setInterval']) {
-  globalThis[name] = (callback, ms, ...args) => {
-    const timer = timers[name](() => areTimersFrozen || callback(...args), ms);
-    appTimers.set(timer, name);
+for (const kind of ['Timeout', 'Interval']) {
+  globalThis[`set${kind}`] = (callback, ms, ...args) => {
+    const fire = () => callback(...args);
+    const timer = timers[`set${kind}`](() => (areTimersFrozen ? overdue.set(timer, fire) : fire()), ms);
+    appTimers.add(timer);
     return timer;
+  };
+  globalThis[`clear${kind}`] = (timer) => {
+    timers.clearTimeout(timer);
+    overdue.delete(timer);
   };
 }
 
@@ -32,16 +41,23 @@ export function unlockPhone() {
   areTimersFrozen = false;
   audioSystem.isLocked = false;
   setAppState('active');
+  for (const [timer, fire] of overdue) {
+    overdue.delete(timer);
+    fire();
+  }
 }
 
 /** Ends whatever the app left running, as the end of its process would. */
 export function switchPhoneOff() {
-  for (const timer of appTimers.keys()) timers.clearTimeout(timer);
+  for (const timer of appTimers) timers.clearTimeout(timer);
   appTimers.clear();
+  overdue.clear();
   areTimersFrozen = false;
   AppState.addEventListener.mockClear();
   AppState.currentState = 'active';
   audioSystem.reset();
+  tcpSockets.reset();
+  downloads.length = 0;
 }
 
 /** Real time, also while the app's timers are frozen. */

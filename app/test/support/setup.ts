@@ -1,8 +1,11 @@
 // Fakes at the native edge only. Each test gets a phone with nothing stored.
 import 'react-native-gesture-handler/jestSetup';
+import { audioSystem } from './fake-expo-audio';
+import { ExpoFetchModule } from './fake-expo-fetch';
 import { setNetwork } from './fake-netinfo';
 import { eraseKeyValues } from './fake-mmkv';
 import { eraseDatabases } from './fake-sqlite';
+import { tcpSockets } from './fake-tcp-sockets';
 import { closeEverything } from './opened';
 import { switchPhoneOff } from './phone';
 import { eraseFiles } from './setup-files';
@@ -40,22 +43,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Real sockets, on this machine only.
+globalThis.expo.modules.ExpoFetchModule = ExpoFetchModule;
 Object.defineProperty(globalThis, 'fetch', {
   writable: true,
-  value: (input, init) => {
-    const { hostname } = new URL(input.url ?? input);
-    if (hostname.startsWith('127.')) return globalThis.outside.fetch(input, init);
-    return Promise.reject(new TypeError(`A test tried to reach ${hostname}`));
-  },
+  value: jest.requireActual('expo/fetch').fetch,
 });
 
 beforeEach(switchPhoneOff);
 afterEach(async () => {
   await closeEverything();
+  const nativeFaults = [...tcpSockets.crashes, ...audioSystem.controls.faults];
   switchPhoneOff();
   setNetwork('wifi');
   eraseKeyValues();
   eraseDatabases();
   eraseFiles();
+  expect(nativeFaults).toEqual([]);
 });

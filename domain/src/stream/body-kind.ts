@@ -3,7 +3,8 @@ import { addressKind } from './address-kind';
 
 export const BYTES_TO_TELL_KIND = 64;
 
-const PLAYLIST_START = /^\s*(?:\[playlist\]|#EXT|https?:\/\/)/i;
+const PLAYLIST_START =
+  /^\s*(?:\[playlist\]|#EXT|https?:\/\/|\.{0,2}\/[!-~]{1,60}\s*(?:$|[\r\n][!-~\s]*$))/i;
 const PLAYLIST_TYPE = /mpegurl|scpls|pls\+xml/;
 const PAGE_START = /^\s*<(?:!doctype|!--|\?xml|html|head|body|meta|script|title|div|h1)/i;
 const PAGE_TYPE = /html|xml|json|^image\//;

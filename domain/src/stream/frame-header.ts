@@ -17,6 +17,7 @@ const MPEG_2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 16
 /** By the header's version bits: MPEG 2.5, reserved, MPEG 2, MPEG 1. */
 const MP3_SAMPLE_RATES = [[11025, 12000, 8000], [], [22050, 24000, 16000], [44100, 48000, 32000]];
 const MPEG_1 = 3;
+const MONO = 0xc0;
 
 const AAC_SAMPLE_RATES = [
   96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350,
@@ -44,7 +45,8 @@ function mp3Header(word: number): FrameHeader | undefined {
     codec: 'mp3',
     length: Math.floor((samples * kbps * 125) / sampleRate) + padding,
     seconds: samples / sampleRate,
-    signature: word & 0x1e0c00,
+    // Stereo and joint stereo may alternate, but mono is another format.
+    signature: (word & 0x1e0c00) | Number((word & MONO) === MONO),
   };
 }
 

@@ -3,6 +3,8 @@ import { MAX_PLAYLIST_ENTRIES } from './limits';
 export type Playlist = { kind: 'hls' } | { kind: 'playlist'; entries: string[] };
 
 const PLS_ENTRY = /^file\d+\s*=(.*)/i;
+/** One word, as a path or a file name is. */
+const RELATIVE_ADDRESS = /^[^\s#<>[\]=]+(?:\?\S*)?$/;
 const WEB_ADDRESS = /^https?:\/\//i;
 
 /** Reads a PLS or M3U playlist. Its entries come back as absolute http or https addresses. */
@@ -25,7 +27,7 @@ function listedEntries(lines: string[]): string[] {
   // Without a header, any line of prose would pass for a relative address.
   return lines.some((line) => line.startsWith('#EXTM3U'))
     ? lines.filter((line) => !line.startsWith('#'))
-    : lines.filter((line) => WEB_ADDRESS.test(line));
+    : lines.filter((line) => WEB_ADDRESS.test(line) || RELATIVE_ADDRESS.test(line));
 }
 
 /** `address` made absolute, or undefined unless that gives an http or https address. */

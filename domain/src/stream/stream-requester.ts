@@ -11,6 +11,8 @@ import type { Transport, TransportResponse } from './transport';
 /** Has no "Mozilla" in it: Shoutcast answers browsers with a web page. */
 export const USER_AGENT = 'GreekRadio/1.0';
 
+const PORTAL_STATUS = 511;
+
 export interface RequestOptions {
   signal: AbortSignal;
   /** Whether to ask for titles between the audio bytes. */
@@ -27,16 +29,19 @@ export interface AudioStream {
   contentType: string;
   /** 0 when the stream has no metadata blocks. */
   metaInterval: number;
+  /** Set for a file, and by some servers for a broadcast, which then never reaches it. */
+  declaredBytes?: number;
   /** Leaving the loop over it closes the connection, as does the caller's signal. */
   body: AsyncIterable<Uint8Array>;
 }
 
-export interface HlsStream {
+interface HlsStream {
   kind: 'hls';
   url: string;
 }
 
-type Answer = AudioStream | HlsStream | { kind: 'playlist'; entries: [string, ...string[]] };
+export type OpenedStream = AudioStream | HlsStream;
+type Answer = OpenedStream | { kind: 'playlist'; entries: [string, ...string[]] };
 type Redirect = { kind: 'redirect'; url: string };
 
 /** Makes the requests for one station address, and keeps their number within the hop limit. */
@@ -105,12 +110,22 @@ export class StreamRequester {
     if (firstBytes.length === 0) {
       throw new StreamError('no-audio', 'The station answered, but sent no audio');
     }
-    return { kind, url, contentType, metaInterval: metaIntervalOf(head), body: body.rest(close) };
+    const declaredBytes = Number(head.header('content-length'));
+    return {
+      kind,
+      url,
+      contentType,
+      metaInterval: metaIntervalOf(head),
+      ...(declaredBytes > 0 && { declaredBytes }),
+      body: body.rest(close),
+    };
   }
 }
 
 /** An answer that is neither a success nor a usable redirect is a failure. */
 function redirectOf(head: ResponseHead, url: string): Redirect {
+  if (head.status === PORTAL_STATUS)
+    throw new StreamError('web-page', 'The network asks for a sign-in');
   const location = head.status >= 300 && head.status < 400 && head.header('location');
   if (!location) throw new StreamError('status', `The station answered with status ${head.status}`);
   const target = resolveWebAddress(location, url);

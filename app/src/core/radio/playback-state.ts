@@ -1,6 +1,5 @@
 import type { Session } from '@greek-radio/domain/models/session';
 import type { Station } from '@greek-radio/domain/models/station';
-import type { StationAddress } from './station-access';
 
 /** The list that a station was started from, which next and previous follow. */
 export interface StationList {
@@ -16,6 +15,8 @@ export const SESSION_STATE = {
   stalled: 'buffering',
   retrying: 'error',
   offline: 'error',
+  /** Unavailable, but it was sounding, so it is still being tried. */
+  stillTrying: 'error',
   unavailable: 'error',
   /** Every station in the list has failed. */
   listUnavailable: 'error',
@@ -24,19 +25,22 @@ export const SESSION_STATE = {
 
 export type Phase = keyof typeof SESSION_STATE;
 
-export interface PlaybackState {
-  phase: Phase;
-  station?: Station;
-  list?: StationList;
-  /** The address in use, or last used. */
-  address?: StationAddress;
-  /** Which retry is awaited or under way, from 1, while the phase is `retrying`. */
-  retry: number;
+/** How the chosen station is doing. `retry` counts from 1. */
+export type Status =
+  | { phase: 'retrying'; retry: number }
+  | { phase: Exclude<Phase, 'idle' | 'retrying'>; retry?: undefined };
+
+interface Chosen {
+  station: Station;
+  list: StationList;
   /** When this station was started. It changes with each session, and is absent before the first. */
   startedAt?: number;
 }
 
+export type PlaybackState =
+  ({ phase: 'idle' } & Partial<Record<keyof Chosen | 'retry', undefined>>) | (Status & Chosen);
+
 /** Whether the listener is hearing the station or waiting to. */
 export function wantsSound(phase: Phase): boolean {
-  return ['connecting', 'playing', 'stalled', 'retrying', 'offline'].includes(phase);
+  return !['idle', 'paused', 'unavailable', 'listUnavailable'].includes(phase);
 }

@@ -1,188 +1,165 @@
+import type { Track } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
-import type { StationAccess, StationAddress } from './station-access';
-import type { AddressBook } from './address-book';
-import { AnswerCheck } from './answer-check';
-import { Attempt } from './attempt';
-import type { Phase } from './playback-state';
-import type { OutputReading, RadioOutput } from './player/radio-output';
-import { GIVE_UP_MS, HANDOVER_MS, OFFLINE_CHECK_MS, RETRY_DELAYS_MS, STEADY_MS } from './timing';
+import { logEvent } from '@/core/platform/event-log';
+import { DirectPlay, type DirectPorts } from './direct-play';
+import type { Quality } from './feed/address-choice';
+import { Feed } from './feed/feed';
+import { Playout } from './feed/playout';
+import type { Sinks } from './feed/sink';
+import type { Tape } from './feed/tape';
+import type { OutagePorts } from './outage-verdict';
+import type { Status } from './playback-state';
+import type { OutputReading } from './player/radio-output';
+import { Silence } from './silence';
+import type { DirectEnd } from './station-access';
 
-export interface TunerPorts {
-  output: RadioOutput;
-  access: Pick<StationAccess, 'playerSource' | 'anythingAnswers'>;
-  addresses: Pick<AddressBook, 'ordered' | 'noteWorked'>;
-  now(): number;
-  isOnline(): boolean;
-  onHeard(seconds: number): void;
+/** After a silence this long, sound would come as a surprise. */
+const GIVE_UP_MS = 5 * 60_000;
+
+export interface TunerPorts extends DirectPorts, OutagePorts {
+  sinks: Sinks;
+  wantedQuality(): Quality;
 }
 
-/**
- * Keeps one station sounding, through retries, other addresses and outages, until it gives up.
- * It has no timer: every deadline is a clock time that `advance` checks.
- */
-export class Tuner {
-  phase: Phase = 'connecting';
-  retry = 0;
-  address: StationAddress;
-  private addresses: StationAddress[];
-  private attempt?: Attempt;
-  private check?: AnswerCheck;
-  /** Where things stood before the failures that the open check has yet to explain. */
-  private unproven?: { retry: number; address: StationAddress };
-  private retryAt?: number;
-  private handoverAt = -Infinity;
-  private heardAt: number;
+/** Whether this run's sinks give sound, once one has shown it. */
+export interface SinkRecord {
+  works?: boolean;
+}
 
-  /** `onNews` asks for a call to `advance`. */
+/** What is being heard, as a place on a tape. */
+export interface Listening {
+  tape: Tape;
+  heardTo: number;
+  /** A connection is open, so a gap in the sound may yet be filled. */
+  isConnected: boolean;
+}
+
+/** Keeps one station sounding, through the feed or else directly, from a tap until it is ended. */
+export class Tuner {
+  private readonly feed: Feed;
+  private route: Playout | DirectPlay | 'finding-direct';
+  private hasSinkFailed: boolean;
+  private silence?: Silence;
+  private hasSounded = false;
+  private soundAt: number;
+
   constructor(
     private readonly station: Station,
     private readonly ports: TunerPorts,
-    private readonly onNews: () => void,
+    private readonly sinkRecord: SinkRecord,
   ) {
-    this.heardAt = ports.now();
-    this.addresses = ports.addresses.ordered(station);
-    this.address = this.addresses[0]!;
-    this.connect();
+    this.soundAt = ports.now();
+    this.hasSinkFailed = sinkRecord.works === false;
+    this.feed = new Feed(station, {
+      ...ports,
+      onBytes: (count) => ports.onBytes('stream', count),
+      carries: (codec) => !this.hasSinkFailed && ports.sinks.carries(codec),
+    });
+    this.route = this.throughFeed();
   }
 
-  advance(reading: OutputReading): void {
+  get track(): Track | null {
+    if (this.route instanceof Playout) return this.feed.tape.titleAt(this.route.heardTo);
+    return this.route instanceof DirectPlay ? this.route.titles.track : null;
+  }
+
+  /** Undefined in direct play. */
+  get listening(): Listening | undefined {
+    if (!(this.route instanceof Playout)) return undefined;
+    const { tape, connection } = this.feed;
+    return { tape, heardTo: this.route.heardTo, isConnected: connection !== undefined };
+  }
+
+  advance(reading: OutputReading): Status {
     const now = this.ports.now();
-    if (this.attempt) this.follow(this.attempt, reading, now);
-    if (now - this.heardAt >= GIVE_UP_MS) return this.giveUp('paused');
-    if (this.check) this.weigh(this.check, now);
-    if (this.retryAt !== undefined && now >= this.retryAt) this.connect();
+    const isSounding =
+      this.route instanceof DirectPlay
+        ? this.followDirect(this.route, reading, now)
+        : this.followFeed(reading, now);
+    if (isSounding || this.feed.isFlowing) this.endSilence();
+    if (isSounding) {
+      this.hasSounded = true;
+      this.soundAt = now;
+      return { phase: 'playing' };
+    }
+
+    const waiting: Status = { phase: this.hasSounded ? 'stalled' : 'connecting' };
+    const status = this.feed.isFlowing ? waiting : this.presentSilence(now).advance(now);
+    if (now - this.soundAt < GIVE_UP_MS) return status;
+    logEvent('There has been no sound for 5 minutes');
+    return { phase: status.phase === 'stillTrying' ? 'unavailable' : 'paused' };
   }
 
   /** The network came back or changed kind, so the old connection is probably dead. */
   noteNewNetwork(): void {
-    if (this.phase === 'playing') this.handoverAt = this.ports.now();
-    else this.startAfresh();
+    this.endSilence();
+    this.feed.noteNewNetwork();
+    if (this.route instanceof DirectPlay) this.route.noteNewNetwork(this.ports.now());
   }
 
   noteNewQuality(): void {
-    const [best] = this.ports.addresses.ordered(this.station);
-    if (best?.index !== this.address.index) this.startAfresh();
+    const { feed, route } = this;
+    feed.noteNewQuality();
+    if (route instanceof DirectPlay && feed.hasBetterThan(route.stream.address)) {
+      this.leaveDirect(route, 'The quality changed', 'broken');
+    }
   }
 
   /** Leaves the output to the caller. */
   end(): void {
-    this.attempt?.end();
-    this.attempt = undefined;
-    this.retryAt = undefined;
-    this.endCheck();
+    if (this.route !== 'finding-direct') this.route.close();
+    this.feed.close();
+    this.endSilence();
   }
 
-  private startAfresh(): void {
-    this.end();
-    this.retry = 0;
-    this.handoverAt = -Infinity;
-    this.addresses = this.ports.addresses.ordered(this.station);
-    this.address = this.addresses[0]!;
-    this.phase = 'connecting';
-    this.connect();
-  }
+  private followFeed(reading: OutputReading, now: number): boolean {
+    const { feed, route } = this;
+    const playout = route instanceof Playout ? route : undefined;
+    const persists = this.hasSounded || Boolean(this.silence?.isOffline);
+    let event = feed.advance(playout?.heardTo ?? feed.tape.end, persists);
+    const isSounding = Boolean(playout?.advance(reading, now));
+    if (isSounding) this.sinkRecord.works = true;
 
-  private connect(): void {
-    const { output, access, now } = this.ports;
-    const attempt = new Attempt(this.address, now());
-    this.attempt = attempt;
-    this.retryAt = undefined;
-
-    const source = access.playerSource(this.station, this.address, attempt.signal);
-    if (!(source instanceof Promise)) return output.connect(source);
-    output.wait();
-    source.then(
-      (resolved) => {
-        if (attempt.signal.aborted) return;
-        attempt.noteSource(resolved.uri);
-        output.connect(resolved);
-      },
-      () => {
-        if (attempt.signal.aborted) return;
-        this.fail(attempt, now());
-        this.onNews();
-      },
-    );
-  }
-
-  private follow(attempt: Attempt, reading: OutputReading, now: number): void {
-    const hadSounded = attempt.hasSounded;
-    const progress = attempt.observe(reading, now);
-    if (attempt.secondsHeard > 0) this.ports.onHeard(attempt.secondsHeard);
-    if (progress === 'connecting') return;
-
-    if (progress === 'playing') {
-      if (!hadSounded) this.ports.addresses.noteWorked(this.station, attempt.address);
-      if (now - (attempt.steadySince ?? now) >= STEADY_MS) this.retry = 0;
-      this.endCheck();
-      this.heardAt = now;
-    } else if (!this.ports.isOnline()) {
-      return this.fail(attempt, now);
-    } else if (now - this.handoverAt < HANDOVER_MS) {
-      return this.startAfresh();
-    } else if (progress === 'failed') {
-      return this.fail(attempt, now);
+    if (playout?.failure) {
+      logEvent(`The sink failed, so the player reads the station itself: ${playout.failure}`);
+      // Where sinks have sounded before, it is only this station that they can't play.
+      this.sinkRecord.works ??= false;
+      this.hasSinkFailed = true;
+      this.route = 'finding-direct';
+      event = feed.handOver() ?? event;
     }
-    this.phase = progress;
-    this.ports.output.setStreamSilent(progress === 'stalled');
+    if (event?.kind === 'play-directly') {
+      playout?.close();
+      this.route = new DirectPlay(this.station, event.stream, this.ports);
+    } else if (event) this.presentSilence(now).noteFailedTry(event.errors);
+    return isSounding;
   }
 
-  private fail(attempt: Attempt, now: number): void {
-    attempt.end();
-    this.attempt = undefined;
+  private followDirect(direct: DirectPlay, reading: OutputReading, now: number): boolean {
+    const progress = direct.advance(reading, now);
+    if (progress.kind === 'over') this.leaveDirect(direct, progress.cause, progress.end);
+    return progress.kind === 'sounding';
+  }
+
+  private leaveDirect(direct: DirectPlay, cause: string, end: DirectEnd): void {
+    logEvent(`Direct play ended: ${cause}`);
+    direct.close();
+    this.feed.noteDirectEnd(direct.stream, cause, end);
+    this.route = this.throughFeed();
+  }
+
+  private throughFeed(): typeof this.route {
     this.ports.output.wait();
-    this.phase = 'retrying';
-    // An earlier check that is still open is nearer to its verdict.
-    this.check ??= this.startCheck(now);
-    this.unproven ??= { retry: this.retry, address: this.address };
-
-    const delay = RETRY_DELAYS_MS[this.retry];
-    if (delay === undefined) return;
-    if (!(attempt.hasSounded && this.retry === 0)) {
-      const next = (this.addresses.indexOf(this.address) + 1) % this.addresses.length;
-      this.address = this.addresses[next]!;
-    }
-    this.retry += 1;
-    this.retryAt = now + delay;
+    return this.hasSinkFailed ? 'finding-direct' : new Playout(this.feed, this.ports);
   }
 
-  private weigh(check: AnswerCheck, now: number): void {
-    const answered = check.verdict(now);
-    if (answered === undefined) return;
-
-    if (answered) {
-      this.endCheck();
-      if (this.phase === 'offline') {
-        this.phase = 'connecting';
-        this.connect();
-      } else if (!this.attempt && this.retryAt === undefined) this.giveUp('unavailable');
-    } else if (this.phase !== 'offline') {
-      // The failures since the check began were the network's, and cost no retry.
-      Object.assign(this, this.unproven);
-      if (this.attempt) this.ports.output.wait();
-      this.end();
-      this.phase = 'offline';
-      this.check = this.startCheck(now);
-    } else if (now - check.startedAt >= OFFLINE_CHECK_MS) {
-      this.endCheck();
-      this.check = this.startCheck(now);
-    }
+  private presentSilence(now: number): Silence {
+    const tryAgain = (): void => this.feed.tryAgain();
+    return (this.silence ??= new Silence(this.hasSounded, { ...this.ports, tryAgain }, now));
   }
 
-  private startCheck(now: number): AnswerCheck {
-    const ask = (signal: AbortSignal): Promise<boolean> =>
-      this.ports.access.anythingAnswers(this.address, signal);
-    return new AnswerCheck(ask, now, this.onNews);
-  }
-
-  private endCheck(): void {
-    this.check?.end();
-    this.check = undefined;
-    this.unproven = undefined;
-  }
-
-  private giveUp(phase: 'paused' | 'unavailable'): void {
-    this.end();
-    this.phase = phase;
+  private endSilence(): void {
+    this.silence?.end();
+    this.silence = undefined;
   }
 }

@@ -1,26 +1,15 @@
 import { createStore } from 'zustand';
 import { Emitter } from '@/core/platform/emitter';
-import type { StationAccess } from '@/core/radio/station-access';
+import { logEvent } from '@/core/platform/event-log';
 import type { Playback } from '@/core/radio/playback';
-import type { Phase, PlaybackState } from '@/core/radio/playback-state';
-import type { Titles } from '@/core/radio/titles/titles';
-import { Capture, type CapturePorts, type CaptureResult } from './capture';
+import { SESSION_STATE, wantsSound, type PlaybackState } from '@/core/radio/playback-state';
+import { Capture, type CaptureResult } from './capture';
+import type { CapturePorts } from './capture-file';
 import type { StopReason } from './limits';
+import { SideFeed, type SideFeedPorts } from './side-feed';
 
-/** A recording outlasts only the phases that are missing here. */
-const ENDED_BY: Partial<Record<Phase, StopReason>> = {
-  idle: 'paused',
-  paused: 'paused',
-  retrying: 'dropped',
-  offline: 'dropped',
-  unavailable: 'dropped',
-  listUnavailable: 'dropped',
-};
-
-interface RecorderPorts extends CapturePorts {
-  playback: Pick<Playback, 'store'>;
-  titles: Pick<Titles, 'store' | 'feed'>;
-  access: Pick<StationAccess, 'rawUrl'>;
+interface RecorderPorts extends CapturePorts, SideFeedPorts {
+  playback: Pick<Playback, 'store' | 'listening'>;
 }
 
 interface RecorderState {
@@ -34,26 +23,27 @@ export class BroadcastRecorder {
   readonly store = createStore<RecorderState>(() => ({}));
   readonly ended = new Emitter<[result: CaptureResult]>();
   private capture?: Capture;
+  private sideFeed?: SideFeed;
 
   constructor(private readonly ports: RecorderPorts) {
-    ports.playback.store.subscribe((state) => this.follow(state));
+    ports.playback.store.subscribe(() => this.tick());
   }
 
   /** Settles when the recording has ended, or was refused. */
   async start(): Promise<void> {
     if (this.capture) return;
-    const { playback, titles, access } = this.ports;
-    const { phase, station, address } = playback.store.getState();
-    if (!station || !address || ENDED_BY[phase]) return this.ended.emit({ reason: 'not-playing' });
-    const format = titles.store.getState().stream?.format;
-    if (format === 'hls' || format === 'ogg') return this.ended.emit({ reason: 'unsupported' });
+    const { phase, station } = this.ports.playback.store.getState();
+    if (!station || !wantsSound(phase) || SESSION_STATE[phase] === 'error') {
+      return this.ended.emit({ reason: 'not-playing' });
+    }
 
-    this.capture = new Capture(station, this.ports);
+    this.capture = new Capture(station, this.ports, this.ports.now());
     this.store.setState({ active: { stationName: station.name, seconds: 0 } }, true);
-    const feed = titles.feed();
-    const result = await this.capture.run(access.rawUrl(station, address), feed.report);
-    feed.close();
+    this.tick();
+    const result = await this.capture.result;
+    logEvent(`The recording ended: ${result.reason}`);
     this.capture = undefined;
+    this.closeSideFeed();
     const wasAskedFor = ['stopped', 'paused', 'station-changed'].includes(result.reason);
     this.store.setState(result.saved && !wasAskedFor ? { interrupted: result } : {}, true);
     this.ended.emit(result);
@@ -68,16 +58,34 @@ export class BroadcastRecorder {
   }
 
   tick(): void {
+    const { capture, ports } = this;
     const { active } = this.store.getState();
-    if (!this.capture || !active) return;
-    this.capture.tick();
-    const seconds = Math.floor(this.capture.elapsedSeconds);
+    if (!capture || !active) return;
+    const reason = this.follow(capture, ports.playback.store.getState(), ports.now());
+    if (reason) capture.stop(reason);
+    const seconds = Math.floor(capture.seconds);
     if (seconds !== active.seconds) this.store.setState({ active: { ...active, seconds } });
   }
 
-  private follow({ phase, station }: PlaybackState): void {
-    const isElsewhere = station && station.id !== this.capture?.station.id;
-    const reason = isElsewhere ? 'station-changed' : ENDED_BY[phase];
-    if (reason) this.capture?.stop(reason);
+  private follow(
+    capture: Capture,
+    { phase, station }: PlaybackState,
+    now: number,
+  ): StopReason | undefined {
+    const hasFailed = SESSION_STATE[phase] === 'error';
+    if (station && station.id !== capture.station.id) return 'station-changed';
+    if (!wantsSound(phase)) return hasFailed ? 'dropped' : 'paused';
+
+    const own = this.ports.playback.listening;
+    if (own) this.closeSideFeed();
+    const heard = own ?? (this.sideFeed ??= new SideFeed(capture.station, this.ports)).advance(now);
+    if (typeof heard === 'string') return heard;
+    capture.follow(heard, now);
+    return hasFailed && !heard.isConnected ? 'dropped' : undefined;
+  }
+
+  private closeSideFeed(): void {
+    this.sideFeed?.close();
+    this.sideFeed = undefined;
   }
 }

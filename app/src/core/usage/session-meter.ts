@@ -7,7 +7,7 @@ export class SessionMeter {
   readonly store = createStore<{ session?: Session }>(() => ({}));
 
   follow({ station, list, phase, startedAt }: PlaybackState): void {
-    if (!station || !list || !startedAt) return this.store.setState({ session: undefined });
+    if (!station || !startedAt) return this.store.setState({ session: undefined });
     const start = new Date(startedAt).toISOString();
     const last = this.store.getState().session;
     const goesOn = last?.stationId === station.id && last.startedAt === start;

@@ -1,5 +1,6 @@
 import type { NetworkKind } from '@greek-radio/domain/models/usage-record';
 import type { UsageEntry, UsageLog, UsageTotal } from './usage-log';
+import { logFailure } from '@/core/platform/event-log';
 import type { TrafficKind } from '@/core/platform/network/traffic';
 
 /** What a killed app can lose. */
@@ -29,7 +30,10 @@ export class UsageCounter {
     return this.inTurn(async () => {
       const entries = this.takeUnsaved();
       if (entries.length === 0) return;
-      await this.log.add(entries).catch(() => entries.forEach((entry) => this.hold(entry)));
+      await this.log.add(entries).catch((error: unknown) => {
+        logFailure('Saving the data usage', error);
+        for (const entry of entries) this.hold(entry);
+      });
     });
   }
 
@@ -60,7 +64,7 @@ export class UsageCounter {
   // One write at a time, so that a save can't bring back what a reset deleted.
   private inTurn(write: () => Promise<void>): Promise<void> {
     const done = this.queue.then(write);
-    this.queue = done.catch(() => undefined);
+    this.queue = Promise.allSettled([done]);
     return done;
   }
 }

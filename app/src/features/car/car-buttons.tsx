@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { logged } from '@/core/platform/event-log';
 import { useServices } from '@/core/use-services';
 import { CAR_COLOURS } from '@/theme/car-colours';
 import { IconButton } from '@/views/controls/icon-button';
@@ -26,10 +27,9 @@ export function CarButtons({ isLandscape }: { isLandscape: boolean }): ReactNode
       disabled={!hasStation && !firstStation}
       style={styles.button}
       onPress={() => {
-        if (hasStation) buttons[name].onPress();
-        else if (firstStation) playback.play(firstStation, firstList);
-        // Not every device can vibrate.
-        impactAsync(ImpactFeedbackStyle.Heavy).catch(() => undefined);
+        if (!hasStation && firstStation) playback.offer(firstStation, firstList);
+        buttons[name].onPress();
+        impactAsync(ImpactFeedbackStyle.Heavy).catch(logged('Vibrating'));
       }}
     />
   );

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { favouritesList } from '@/core/radio/favourites-list';
 import type { StationList } from '@/core/radio/playback-state';
 import { useServices } from '@/core/use-services';
 
@@ -7,6 +8,5 @@ export function useFirstList(): StationList {
   const { favourites, catalogue } = useServices();
   const entries = useStore(favourites.store, (state) => state.entries);
   const top = useStore(catalogue.store, (state) => state.top);
-  if (entries.length === 0) return { id: 'top', stations: top };
-  return { id: 'favourites', stations: entries.map(({ station }) => station) };
+  return entries.length > 0 ? favouritesList(entries) : { id: 'top', stations: top };
 }

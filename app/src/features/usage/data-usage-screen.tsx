@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { USAGE_PERIODS } from '@/core/usage/usage-log';
+import { logFailure } from '@/core/platform/event-log';
 import { useServices } from '@/core/use-services';
 import { usageText } from '@/locales/usage';
 import { useText } from '@/locales/use-text';
@@ -45,7 +46,10 @@ function Totals(): ReactNode {
 
   const reset = async (): Promise<void> => {
     setAsking(false);
-    await usageCounter.reset().catch(() => toasts.show({ text: text.resetFailed }));
+    await usageCounter.reset().catch((error: unknown) => {
+      logFailure('Resetting the data usage', error);
+      toasts.show({ text: text.resetFailed });
+    });
     await refetch();
   };
 

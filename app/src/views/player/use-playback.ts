@@ -19,13 +19,13 @@ interface PlaybackStatus {
 export function usePlaybackStatus(): PlaybackStatus {
   const { playback } = useServices();
   const phase = useStore(playback.store, (state) => state.phase);
-  const retry = useStore(playback.store, (state) => state.retry);
+  const text = useText(playerText);
   const isOn = wantsSound(phase);
   return {
-    status: statusLine({ phase, retry }, useText(playerText)),
+    status: useStore(playback.store, (state) => statusLine(state, text)),
     isOn,
     isWaiting: isOn && phase !== 'playing',
     isTrouble: SESSION_STATE[phase] === 'error',
-    isUnavailable: phase === 'unavailable',
+    isUnavailable: phase === 'unavailable' || phase === 'stillTrying',
   };
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { favouritesList } from '@/core/radio/favourites-list';
 import type { StationList } from '@/core/radio/playback-state';
 import { useServices } from '@/core/use-services';
 import { homeText } from '@/locales/home';
@@ -15,7 +16,7 @@ export function useFavouriteList(): FavouriteList {
   const { status, entries } = useStore(useServices().favourites.store);
   const text = useText(homeText);
   const list = useMemo(
-    () => ({ id: 'favourites', stations: entries.map(({ station }) => station) }),
+    () => favouritesList(entries),
     [entries],
   );
   const reasons = { loading: undefined, ready: text.noFavourites, failed: text.favouritesFailed };

@@ -1,8 +1,10 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Emitter } from '../emitter';
+import { logFailure } from '../event-log';
 import { defaultApiUrl } from './api-url';
 
 const TIMEOUT_MS = 10_000;
+const PROXY_STATUSES = [429, 502, 503, 504];
 /** A request's headers and its answer's, which the app can't see whole. */
 const HEADER_BYTES = 550;
 
@@ -38,14 +40,19 @@ export class Backend {
     }
   }
 
-  /** Whether anything comes back, an error page included. */
-  answers(signal?: AbortSignal): Promise<boolean> {
-    return this.http
-      .head('/stations', { signal, validateStatus: null, headers: { 'Cache-Control': 'no-cache' } })
-      .then(
-        () => true,
-        () => false,
-      );
+  /** Whether it, or the proxy in front of it, answers. A portal's page is no answer. */
+  async answers(signal: AbortSignal): Promise<boolean> {
+    try {
+      const { status, headers } = await this.http.head('/stations', {
+        signal,
+        validateStatus: null,
+        headers: { 'Cache-Control': 'no-cache' },
+      });
+      return PROXY_STATUSES.includes(status) || String(headers['content-type']).includes('json');
+    } catch (error) {
+      if (!signal.aborted) logFailure('Reaching the backend', error);
+      return false;
+    }
   }
 
   // Made on first use, so that a start with a warm cache does not load axios.

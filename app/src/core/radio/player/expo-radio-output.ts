@@ -3,142 +3,130 @@ import {
   type AudioMetadata,
   type AudioPlayer,
   type AudioSource,
+  type AudioStatus,
 } from 'expo-audio';
-import silence from '../../../../assets/silence.wav';
 import { applyAudioMode } from '@/core/platform/audio-mode';
+import { Emitter } from '@/core/platform/emitter';
+import { logged } from '@/core/platform/event-log';
+import silence from '../../../../assets/silence.wav';
 import type { PlayerSource } from '../station-access';
 import { platformPlayer } from './platform-player';
 import type { SourceHistory } from './player-traits';
-import type { OutputReading, RadioOutput } from './radio-output';
-import { SilentTicker } from './silent-ticker';
+import { NO_SOURCE, type OutputReading, type RadioOutput } from './radio-output';
+import type { RemoteCommand } from './remote';
+import { SystemRemote } from './system-remote';
 
-const QUIET: OutputReading = { condition: 'normal', position: 0 };
+const UPDATE_MS = 250;
 
-/** The radio's one long-lived expo-audio player, which also holds the lock screen. */
+/** The radio on expo-audio: one player for the sound, and the system's controls beside it. */
 export class ExpoRadioOutput implements RadioOutput {
+  /** Fires several times a second while sound is wanted, on a phone with the screen off too. */
+  readonly ticks = new Emitter();
+  /** From the lock screen, a headset, a car, a call or another app. */
+  readonly commands = new Emitter<[command: RemoteCommand]>();
+  private readonly remote = new SystemRemote({
+    soundPlayer: () => this.player,
+    onCommand: (command) => this.commands.emit(command),
+    onTick: () => this.ticks.emit(),
+  });
   private createdPlayer?: AudioPlayer;
-  private readonly ticker: SilentTicker;
-  private content: 'nothing' | 'stream' | 'waiting' | 'parked' = 'nothing';
-  private history: SourceHistory = { reportedFailure: false, wasLoaded: false };
-  private isParkedBySystem = false;
+  private source: AudioSource = null;
+  private history: SourceHistory = {};
+  private lastRead?: { reading: OutputReading; at: number };
   private pausedSince?: number;
-  private holdsLockScreen = false;
 
-  constructor(private readonly onTick: () => void) {
-    this.ticker = new SilentTicker(onTick);
-  }
-
-  connect(source: PlayerSource): void {
-    this.ticker.stop();
-    this.start(source, 'stream');
-    this.setStreamSilent(true);
+  constructor(private readonly now: () => number) {
+    this.ticks.subscribe(() => this.remote.review(now()));
   }
 
   wait(): void {
-    if (platformPlayer.ticksFromSilence) this.start(silence, 'waiting');
-    else this.load(null, 'nothing');
-    this.ticker.stop();
+    this.load(null);
+    this.remote.start();
+  }
+
+  connect(source: PlayerSource): void {
+    this.load(source);
+    this.player.play();
   }
 
   // A paused stream would keep downloading, and later resume with stale sound.
-  park(cause: 'listener' | 'system'): void {
-    const cancelsResume = cause === 'listener' && this.isParkedBySystem;
-    if (cancelsResume && !platformPlayer.pauseCancelsResume) this.dropPlayer();
-    const isTickerInterrupted = cause === 'system' && this.ticker.read() === 'paused';
-    // On Android `pause()` cancels resuming after a call, so what the system paused is left alone.
-    const isPlayerInterrupted = cause === 'system' && !isTickerInterrupted;
-    if (!isTickerInterrupted) this.ticker.stop();
-    this.load(silence, 'parked', { keepIntent: isPlayerInterrupted });
-    this.isParkedBySystem = cause === 'system';
+  park(): void {
+    this.load(platformPlayer.parksOnClip ? silence : null);
+    this.remote.pause();
   }
 
+  /** Also leaves the lock screen, and every media button, to whatever plays next. */
   release(): void {
-    this.ticker.stop();
-    if (!this.createdPlayer) return;
-    this.load(null, 'nothing');
-    this.freeLockScreen();
-  }
-
-  freeLockScreen(): void {
+    this.remote.release();
+    this.createdPlayer?.pause();
     this.createdPlayer?.clearLockScreenControls();
-    this.holdsLockScreen = false;
-  }
-
-  setStreamSilent(isSilent: boolean): void {
-    if (isSilent && platformPlayer.ticksFromSilence) this.ticker.start();
-    else this.ticker.stop();
+    this.createdPlayer?.release();
+    this.createdPlayer = undefined;
+    this.source = null;
   }
 
   read(): OutputReading {
-    if (this.content === 'nothing') return QUIET;
-    if (this.content === 'parked') {
-      const isResumed = this.player.playing || this.ticker.read() === 'running';
-      return isResumed ? { ...QUIET, condition: 'resumed' } : QUIET;
+    if (this.source === null || this.source === silence) return NO_SOURCE;
+    const now = this.now();
+    if (!this.lastRead || now - this.lastRead.at >= platformPlayer.statusLastsMs) {
+      this.lastRead = { reading: this.readAfresh(now), at: now };
     }
-    const status = this.player.currentStatus;
-    const found = platformPlayer.condition(this.player, status, this.history);
-    this.history.wasLoaded ||= status.isLoaded;
-    const isPaused = found === 'interrupted' || this.ticker.read() === 'paused';
-    this.pausedSince = isPaused ? (this.pausedSince ?? Date.now()) : undefined;
-    if (Date.now() - (this.pausedSince ?? Infinity) >= platformPlayer.pauseSettlesMs) {
-      return { ...QUIET, condition: 'interrupted' };
-    }
-    if (this.content === 'waiting') return QUIET;
-    return { condition: isPaused ? 'normal' : found, position: status.currentTime };
+    return this.lastRead.reading;
   }
 
-  /** The first call must come in the foreground: it starts Android's playback service. */
   showOnLockScreen(metadata: AudioMetadata): void {
-    if (this.holdsLockScreen) return this.player.updateLockScreenMetadata(metadata);
-    this.holdsLockScreen = true;
-    this.player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
+    if (this.createdPlayer) this.remote.show(metadata);
   }
 
-  dispose(): void {
-    this.ticker.dispose();
-    this.dropPlayer();
+  private readAfresh(now: number): OutputReading {
+    const { player, history } = this;
+    const status = player.currentStatus;
+    const { currentTime: position, isLoaded } = status;
+    const condition = platformPlayer.condition(player, status, history);
+    if (condition === 'normal') this.history = {};
+    this.history.wasLoaded = history.wasLoaded || isLoaded;
+    // With audio in hand iOS waits for more, for many seconds on a weak signal, unless told again.
+    if (isLoaded && status.reasonForWaitingToPlay === 'toMinimizeStalls') player.play();
+
+    this.pausedSince = condition === 'paused' ? (this.pausedSince ?? now) : undefined;
+    if (now - (this.pausedSince ?? -Infinity) < platformPlayer.pauseSettlesMs) {
+      return { condition: 'buffering', position, isLoaded };
+    }
+    if (condition !== 'failed') return { condition, position, isLoaded };
+    return { condition, position, isLoaded, cause: history.error ?? 'The player lost its source' };
   }
 
-  private dropPlayer(): void {
-    this.createdPlayer?.release();
-    this.createdPlayer = undefined;
-    this.holdsLockScreen = false;
-  }
-
-  private start(source: AudioSource, content: 'stream' | 'waiting'): void {
-    const wasStarted = this.content === 'stream' || this.content === 'waiting';
-    // After a failure, a pause that sent no event must survive into the wait, where it shows.
-    const keepIntent = wasStarted && content === 'waiting' && platformPlayer.replaceKeepsIntent;
-    this.load(source, content, { keepIntent });
-    if (!keepIntent) this.player.play();
-  }
-
-  private load(
-    source: AudioSource,
-    content: typeof this.content,
-    { keepIntent = false } = {},
-  ): void {
+  private load(source: AudioSource): void {
     const { player } = this;
+    if (source === this.source) return;
     // On iOS, replacing while playing arms a start that a later pause doesn't cancel.
-    if (!(keepIntent && platformPlayer.replaceKeepsIntent)) player.pause();
-    // Looping must be off before a stream is set, or iOS queues a second copy of it.
-    player.loop = false;
+    player.pause();
     player.replace(source);
-    player.loop = source === silence;
-    this.content = content;
-    this.history = { reportedFailure: false, wasLoaded: false };
-    this.isParkedBySystem = false;
-    this.pausedSince = undefined;
+    this.source = source;
+    this.history = {};
+    this.lastRead = this.pausedSince = undefined;
+  }
+
+  private hear({ error, didJustFinish, playbackState, playing }: AudioStatus): void {
+    this.history.error ??= error ?? undefined;
+    this.history.hasFinished ||= didJustFinish;
+    this.history.wentIdle ||= playbackState === 'idle';
+    this.lastRead = undefined;
+    // Deferred, since the player can send an event from inside one of our own calls.
+    void Promise.resolve().then(() => {
+      if (playing && this.source === silence && this.player.playing) this.commands.emit('resume');
+      this.ticks.emit();
+    });
   }
 
   private get player(): AudioPlayer {
     if (this.createdPlayer) return this.createdPlayer;
-    void applyAudioMode();
-    this.createdPlayer = createAudioPlayer(null, { keepAudioSessionActive: true });
-    this.createdPlayer.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
-      this.history.reportedFailure ||= Boolean(error) || didJustFinish;
-      this.onTick();
+    applyAudioMode().catch(logged('Setting the audio mode'));
+    const player = createAudioPlayer(null, {
+      keepAudioSessionActive: true,
+      updateInterval: UPDATE_MS,
     });
-    return this.createdPlayer;
+    player.addListener('playbackStatusUpdate', (status) => this.hear(status));
+    return (this.createdPlayer = player);
   }
 }

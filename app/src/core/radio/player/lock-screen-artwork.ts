@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { logged } from '@/core/platform/event-log';
 import { platformPlayer } from './platform-player';
 
 /** The address under which the lock screen gets a station's logo. */
@@ -14,7 +15,7 @@ export class LockScreenArtwork {
     if (logoUrl !== this.logoUrl) {
       this.logoUrl = logoUrl;
       this.fileUrl = undefined;
-      if (logoUrl) this.load(logoUrl).catch(() => undefined);
+      if (logoUrl) this.load(logoUrl).catch(logged('Loading the logo for the lock screen'));
     }
     return this.fileUrl;
   }

@@ -4,31 +4,32 @@ import type { PlayerTraits } from './player-traits';
 // An event may be a late one from an earlier source, so the status has to bear a failure out.
 
 const android: PlayerTraits = {
-  ticksFromSilence: true,
-  replaceKeepsIntent: true,
+  statusLastsMs: 500,
   pauseSettlesMs: 0,
-  pauseCancelsResume: true,
+  parksOnClip: true,
   needsArtworkFile: false,
-  condition(_player, { playbackState, playing }) {
-    if (playbackState === 'idle' || playbackState === 'ended') return 'failed';
-    if (playbackState === 'buffering') return 'buffering';
-    return playing ? 'normal' : 'interrupted';
+  condition(_player, { playbackState, playing }, { error, wentIdle }) {
+    // A car's Stop is idle too. An error's event comes first, though a read can come before both.
+    if (playbackState === 'idle') return error ? 'failed' : wentIdle ? 'paused' : 'buffering';
+    if (playbackState === 'ended' || playbackState === 'buffering') return playbackState;
+    return playing ? 'normal' : 'paused';
   },
 };
 
 const ios: PlayerTraits = {
-  ticksFromSilence: true,
-  replaceKeepsIntent: false,
+  statusLastsMs: 500,
   pauseSettlesMs: 300,
-  pauseCancelsResume: false,
+  parksOnClip: false,
   needsArtworkFile: true,
   condition(_player, { timeControlStatus, reasonForWaitingToPlay, isLoaded }, history) {
     if (timeControlStatus === 'playing') return 'normal';
-    // The queue can drop an item that fails in mid-play, with no error, which looks like a pause.
-    const hasFailed = history.reportedFailure || (history.wasLoaded && !isLoaded);
     const isPaused = timeControlStatus === 'paused';
-    if (hasFailed && (isPaused || reasonForWaitingToPlay === 'noItemToPlay')) return 'failed';
-    return isPaused ? 'interrupted' : 'buffering';
+    if (isPaused || reasonForWaitingToPlay === 'noItemToPlay') {
+      if (history.hasFinished) return 'ended';
+      // The queue can drop an item that fails in mid-play, with no error, which looks like a pause.
+      if (history.error || (history.wasLoaded && !isLoaded)) return 'failed';
+    }
+    return isPaused ? 'paused' : 'buffering';
   },
 };
 

@@ -1,14 +1,14 @@
 import type { PlayerTraits } from './player-traits';
 
 export const platformPlayer: PlayerTraits = {
-  ticksFromSilence: false,
-  replaceKeepsIntent: false,
+  statusLastsMs: 0,
   pauseSettlesMs: 100,
-  pauseCancelsResume: true,
+  parksOnClip: true,
   needsArtworkFile: false,
   // Each source gets an element of its own, so no event is ever late.
-  condition(player, { didJustFinish }, { reportedFailure }) {
-    if (reportedFailure || didJustFinish) return 'failed';
-    return player.paused ? 'interrupted' : 'normal';
+  condition(player, { didJustFinish }, { error, hasFinished }) {
+    if (error) return 'failed';
+    if (hasFinished || didJustFinish) return 'ended';
+    return player.paused ? 'paused' : 'normal';
   },
 };

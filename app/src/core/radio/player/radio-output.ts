@@ -1,24 +1,23 @@
 import type { PlayerSource } from '../station-access';
 
-/** What the player is doing now, read afresh. Only a stream has a position, or fails. */
-export interface OutputReading {
-  /**
-   * `interrupted`: paused by the lock screen, a call, headphones or another app.
-   * `resumed`: started by one of those while parked.
-   */
-  condition: 'normal' | 'buffering' | 'failed' | 'interrupted' | 'resumed';
-  position: number;
-}
+/** With no progress for this long, the sound counts as stopped. */
+export const SILENT_MS = 700;
+
+/** What the player is doing with its source. `paused` is the system's doing, never the app's. */
+export type OutputReading = { position: number; isLoaded: boolean } & (
+  | { condition: 'normal' | 'buffering' | 'ended' | 'paused' }
+  | { condition: 'failed'; cause: string }
+);
+
+export const NO_SOURCE: OutputReading = { condition: 'buffering', position: 0, isLoaded: false };
 
 /** The sound hardware as the playback rules see it. Each command ends the one before. */
 export interface RadioOutput {
-  connect(source: PlayerSource): void;
-  /** No stream, but sound is wanted: ticks go on, and the lock screen can still pause. */
+  /** No source, but sound is wanted: ticks go on, and the lock screen can pause. */
   wait(): void;
-  /** No stream and no sound, but the lock screen can still play. */
-  park(cause: 'listener' | 'system'): void;
+  connect(source: PlayerSource): void;
+  /** No source and no sound, but the lock screen can play. */
+  park(): void;
   release(): void;
-  /** While a stream is silent it sends no ticks, so they must come from elsewhere. */
-  setStreamSilent(isSilent: boolean): void;
   read(): OutputReading;
 }
