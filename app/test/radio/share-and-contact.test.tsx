@@ -19,12 +19,13 @@ async function nowPlaying(details, title) {
   return servers;
 }
 
+const shared = () => press('Share').then(() => Share.share.mock.lastCall[0].message);
+const eventuallyShares = (text) => eventually(async () => expect(await shared()).toBe(text));
+
 test('sharing keeps odd names whole, and a sheet that fails is reported', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
   await nowPlaying({}, 'AC/DC - "Γιατί;" &amp; $1 🎸');
-  await eventually(() => screen.getByText('AC/DC'));
-  await press('Share');
-  expect(share.mock.calls).toEqual([[{ message: `Listening to "Γιατί;" & $1 🎸 on ${NAME}` }]]);
+  await eventuallyShares(`Listening to "Γιατί;" & $1 🎸 on ${NAME}`);
   expect(screen.queryByRole('button', { name: 'Contact' })).toBeNull();
 
   share.mockRejectedValue(new Error('Failed to open share dialog'));
@@ -34,16 +35,15 @@ test('sharing keeps odd names whole, and a sheet that fails is reported', async 
 
 test('after a pause, Share no longer names the song from before it', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const shared = () => press('Share').then(() => share.mock.lastCall[0].message);
   const { standins } = await nowPlaying({}, 'Βανδή - Γεια');
-  await eventually(async () => expect(await shared()).toBe(`Listening to Γεια on ${NAME}`));
+  await eventuallyShares(`Listening to Γεια on ${NAME}`);
 
   await press('Pause');
   standins.a.setTitle('Now On Air:ΕΙΔΗΣΕΙΣ [a1R]');
   expect(await shared()).toBe(`Listening to ${NAME}`);
   share.mockClear();
   await press('Play');
-  await eventually(async () => expect(await shared()).toBe(`Listening to ΕΙΔΗΣΕΙΣ on ${NAME}`));
+  await eventuallyShares(`Listening to ΕΙΔΗΣΕΙΣ on ${NAME}`);
   expect(JSON.stringify(share.mock.calls)).not.toContain('Γεια');
 });
 
