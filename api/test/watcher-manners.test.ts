@@ -68,12 +68,12 @@ test('a song search quickens the reading of ranked stations', async (t) => {
   await eventually(() => backend.nowPlaying('playing=next'));
 });
 
-test('a failed read is made up for before the next is due', async (t) => {
+test('a failed read is tried twice more before the next is due', async (t) => {
   const top = (await standinsFor(t)).add('top', { ...ranked(), fault: 'not-found' });
   await watching(t, [top.station], { rankedEveryMs: NEVER_MS, rankedInSearchEveryMs: 50 });
-  await eventually(() => top.requests.length >= 2);
-  await sleep(300);
-  assert.equal(top.requests.length, 2);
+  await eventually(() => top.requests.length >= 3);
+  await sleep(400);
+  assert.equal(top.requests.length, 3);
 });
 
 test("a station's name starts no sweep, unless it is a small one's and also a song's", async (t) => {

@@ -37,9 +37,9 @@ export class AddressChoice {
     return this.untried.length > 0;
   }
 
-  /** True after the first round in a row in which no address offered titles. */
+  /** True after one or two rounds in a row in which no address offered titles. */
   get hasJustFailed(): boolean {
-    return this.best.worth === Worth.noTitles && this.roundsWithNoSong === 1;
+    return this.best.worth === Worth.noTitles && [1, 2].includes(this.roundsWithNoSong);
   }
 
   /** A station that is dead, or offers no titles, is left alone between rounds. */

@@ -104,7 +104,7 @@ export class ProbeRota {
       const wantedMs = this.demand.periodOf(watched, now);
       if (wantedMs === undefined || this.running.has(turn) || addresses.isResting(now))
         return false;
-      // One failed probe must not cost a song, so it is made up for soon.
+      // A short outage must not cost a song, so a failed probe is made up for soon.
       const periodMs = addresses.hasJustFailed ? this.demand.shortestPeriodOf(watched) : wantedMs;
       const lastPlaceAt = (Math.floor(now / periodMs - place) + place) * periodMs;
       return addresses.isInRound || probedAt < lastPlaceAt;
