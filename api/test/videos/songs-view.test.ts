@@ -40,6 +40,19 @@ const ONE_SONG: Record<string, string[]> = {
     'NIKOS KARVELAS - VRE KOUTO',
     'Karvelas / Vissi - Vre Kouto',
   ],
+  'Πυξ Λαξ|Φταις': ['PYX LAX - FTAIS', 'PYX LAX - FTAIS', 'Πυξ Λαξ - Φταις'],
+  'Πάολα|Μοίρα': ['Πάολα - Μοίρα', 'Πάολα - Μοίρα', 'Πάολα feat. Νίκος Βέρτης - Μοίρα'],
+  'Adele|Hello': ['Adele - Hello', 'Adele - Hello', 'Adele & Νίκος Βέρτης - Hello'],
+  'Γιώργος Μαζωνάκης|Ώρες Μικρές': [
+    'George Μαζωνάκης - Ώρες Μικρές',
+    'George Μαζωνάκης - Ώρες Μικρές',
+    'Γιώργος Μαζωνάκης - ΩΡΕΣ ΜΙΚΡΕΣ',
+  ],
+  'Νίκος Βέρτης|Αστέρι': [
+    '6 Νίκος Βέρτης - Νίκος Βέρτης - Αστέρι',
+    'VERTIS - VERTIS 2011 - ASTERI',
+  ],
+  'Prince|1999': ['Prince - 1999 - Live', 'Prince - 1999'],
   'Queen|Radio Ga Ga': ['Queen - Radio Ga Ga - Live', 'Queen - Radio Ga Ga', 'QUEEN - RADIO GAGA'],
 };
 
@@ -89,7 +102,17 @@ test('a song needs two stations in the week, or a video', async () => {
 
 test('what sister stations and advertisers send to many stations does not chart', async () => {
   const { hear, songs } = await radio();
-  const junk = ['Sfera 102.2 - Μόνο επιτυχίες', 'Δελτίο Ειδήσεων - 12:00', 'Αγορά - Σποτ Πάσχα'];
+  const junk = [
+    'Sfera 102.2 - Μόνο επιτυχίες',
+    'Δελτίο Ειδήσεων - 12:00',
+    'Αγορά - Σποτ Πάσχα',
+    'AGORA SPOT - PASXA',
+    'DELTIO EIDHSEWN - TITLOI',
+    'Καλέστε μας - 210 123 4567',
+    'Web Radio - Η καλύτερη μουσική',
+    'Μουσικό Πρόγραμμα - Non Stop',
+    'Ώρα Ελλάδος - 12:00',
+  ];
   for (const title of [...junk, ...junk]) hear(title);
   assert.deepEqual(await songs(), []);
 });

@@ -16,7 +16,7 @@ export type Credit = Name[];
 
 const BETWEEN_NAMES =
   /[&,;+/]|\s(?:feat|ft)\.|\s(?:feat|ft|featuring|with|vs|and|x|και|kai|ke|με)\.?\s/;
-const NOT_A_NAME = /^(?:the|οι|oi|\d{1,3}|(?:19|20)\d\d)$/;
+const NOT_A_NAME = /^(?:the|by|οι|oi|\d{1,3}|(?:19|20)\d\d)$/;
 /** "Κων/νος" is one word, cut short. */
 const CONTRACTION = /(?<=κων|k[ow]n)\/(?:νοσ|να|nos|na)/;
 /** "Ν. Βέρτης", "Κων. Αργυρός". */

@@ -4,6 +4,7 @@ const LATIN_LETTER = /[a-z]/gi;
 const GREEK_LETTER = /[Α-ω]/g;
 const SCRIPTS_MEET = /[a-z]\p{M}*[Α-ω]|[Α-ω]\p{M}*[a-z]/iu;
 const WORD = /[\p{L}\p{M}]+/gu;
+const DISGUISED = /^[ABEZHIKMNOPTYX]+$/;
 const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Letters that Unicode doesn't take apart into a plain letter and a mark. */
@@ -40,8 +41,14 @@ export function disguisedGreekWords(text: string): string[] {
   // P is the one look-alike whose Greek twin is not among its readings anyway.
   if (!text.includes('P')) return [];
   return (text.match(WORD) ?? [])
-    .filter((word) => /^[ABEZHIKMNOPTYX]{4,}$/.test(word) && word.includes('P'))
+    .filter((word) => word.length >= 4 && DISGUISED.test(word) && word.includes('P'))
     .map((word) => fold(toGreek(word)));
+}
+
+/** Beside a word such as "BIΣΣH", "TPENO" is Greek too. */
+export function undisguised(text: string): string {
+  if (!SCRIPTS_MEET.test(text)) return text;
+  return text.replace(WORD, (word) => (DISGUISED.test(word) ? toGreek(word) : word));
 }
 
 /** Mends a word that was typed partly on the wrong keyboard layout, such as "BIΣΣH". */

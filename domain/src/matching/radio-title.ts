@@ -1,4 +1,4 @@
-import { fold } from './fold';
+import { fold, undisguised } from './fold';
 import { MAX_TEXT_LENGTH, splitWords } from './words';
 
 /** A stretch of a title between dashes: a station, an artist, an album or a song. */
@@ -19,6 +19,8 @@ const MAX_SEGMENTS = 6;
 const BRACKETS = /[([{][^)\]}]*(?:[)\]}]|$)|(?<=^|\s)\*+[^*]+\*+(?=\s|$)/g;
 const SEPARATOR = /(?:^|\s)[-/]+(?=\s|$)|-\s|\s-|--+|[‒–—―−|~•·«»"“”]|:(?!\d)/g;
 const BRACKETS_OR_SEPARATOR = new RegExp(`${BRACKETS.source}|(${SEPARATOR.source})`, 'g');
+/** A length, a place, or a shout of "NEW" that stands out from the name before it. */
+const CLOSING_TAG = / (?:0\d:\d\d|@ ?\p{L}[^-–]*|(?:NEW|NEO|ΝΕΟ)!+|(?<=\p{Ll} )(?:NEW|NEO|ΝΕΟ))$/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const GUESTS = /\s(?:feat|ft|featuring)\b.*/i;
 const TRACK_NUMBER = /^\s*(?:\d{1,3}\s*[-.)]|\d\d\s|0\d+\s)/;
@@ -40,7 +42,7 @@ const VERSION_QUALIFIERS = new Set(
   track exclusive premiere νεο neo τραγουδι νεα κυκλοφορια ζωντανη πρωτη μεταδοση`.split(/\s+/),
 );
 const VERSION_NOTE =
-  /^\s*live (?:at|in|from|@|στο|στη|στην|στον|sto|sti|stin|ston) |\s(?:remix|rmx|mix|edit|version)\s*$/;
+  /^\s*live (?:at|in|from|@|στο|στη|στην|στον|sto|sti|stin|ston) |\s(?:remix|rmx|mix|edit|version|mashup|bootleg)\s*$/;
 const PLACEHOLDER = /^\s*(?:unknown|unknown artist|αγνωστο|αγνωστοσ|various artists)\s*$/;
 
 const isVersion = (word: string): boolean => VERSION_WORDS.has(word) || YEAR.test(word);
@@ -54,9 +56,9 @@ export function toSegment(written: string, separator = ''): Segment {
 
 /** A radio title's segments, without the empty ones and placeholders. */
 export function splitSegments(rawTitle: string): Segment[] {
-  const pieces = rawTitle
-    .slice(0, MAX_TEXT_LENGTH)
+  const pieces = undisguised(rawTitle.slice(0, MAX_TEXT_LENGTH))
     .replace(/[_\s]+/g, ' ')
+    .replace(CLOSING_TAG, '')
     .replace(BRACKETS_OR_SEPARATOR, (found, separator?: string) =>
       separator ? `\n${found}\n` : found,
     )

@@ -4,7 +4,7 @@ import { remembered } from './remembered';
 import type { SongName } from './song-index';
 import { SoundMap } from './sound-map';
 import { titleSides } from './title-sides';
-import { inOrderOfWeight, isAccentedGreek, isPlainTitle, writtenName } from './written-name';
+import { inOrderOfWeight, isPlainTitle, isProperGreek, writtenName } from './written-name';
 
 /** A person's name outweighs the order of one station, and not that of two. */
 const PERSON_VOTES = 3;
@@ -71,7 +71,7 @@ function toName(artistSide: Side, titleSide: Side): HeardName | undefined {
     artistSide.phrase.votes > 0,
     isPlain,
     readCredit(artistSide.segment.text).filter(isFullName).length,
-    isAccentedGreek(name.title),
+    isProperGreek(name.title),
     GREEK.test(name.title),
   );
   return { ...name, isPlain, certainty };

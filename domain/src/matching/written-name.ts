@@ -1,14 +1,16 @@
 import { type Segment, writtenArtist, writtenTitle } from './radio-title';
 import type { SongName } from './song-index';
 
-const MORE_THAN_A_NAME = /^\d|[(|]|\s[-–—]\s/;
+const MORE_THAN_A_NAME = /^\P{L}|[(|]|\s[-–—]\s/u;
 const ACCENTED_GREEK = /[άέήίόύώΐΰ]|[ΆΈΉΊΌΎΏ][α-ω]/;
+const TWO_SYLLABLES = /[αεηιουω][βγδζθκλμνξπρστφχψ]+[αεηιουω]/i;
 
 /** False where a title may hold more than the song's name: a number, an album, a subtitle. */
 export const isPlainTitle = (title: string): boolean => !MORE_THAN_A_NAME.test(title);
 
-/** In mixed case, since capitals take no accents. */
-export const isAccentedGreek = (text: string): boolean => ACCENTED_GREEK.test(text);
+/** Greek in mixed case, with accents unless its words are too short to take one. */
+export const isProperGreek = (text: string): boolean =>
+  ACCENTED_GREEK.test(text) || (/[α-ω]/.test(text) && !TWO_SYLLABLES.test(text));
 
 /** Each criterion outweighs all those after it. */
 export const inOrderOfWeight = (...criteria: (boolean | number)[]): number =>

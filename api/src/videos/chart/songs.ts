@@ -1,9 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import {
-  bestSpelling,
-  readSpelling,
-  type ShownName,
-} from '@greek-radio/domain/matching/best-spelling';
+import { bestSpelling, readSpelling } from '@greek-radio/domain/matching/best-spelling';
 import { SongIndex, type SongName } from '@greek-radio/domain/matching/song-index';
 import { SongNamer, type HeardName } from '@greek-radio/domain/matching/song-namer';
 import { inSlices } from '../../in-slices';
@@ -29,7 +25,7 @@ export class Songs {
   private readonly index = new SongIndex<SongName & { song: Song }>();
   private readonly byVideo = new Map<LibraryEntry, Song>();
   private readonly byText = new Map<string, Song | undefined>();
-  private readonly shownNames = new Map<Title, ShownName | undefined>();
+  private readonly spellings = new Map<Title, SongName | undefined>();
 
   private constructor(readonly library: Library) {}
 
@@ -99,12 +95,14 @@ export class Songs {
 
   shownName({ knownAs, titles }: Song): SongName {
     const heard = titles.flatMap((title) => {
-      if (!this.shownNames.has(title))
-        this.shownNames.set(title, readSpelling(title.text, knownAs));
-      const name = this.shownNames.get(title);
-      return name ? { name, plays: playsOf(title) } : [];
+      if (!this.spellings.has(title)) this.spellings.set(title, readSpelling(title.text, knownAs));
+      const name = this.spellings.get(title);
+      return name ? { ...name, plays: playsOf(title) } : [];
     });
-    return bestSpelling(heard) ?? knownAs;
+    return {
+      artist: bestSpelling(heard, 'artist') ?? knownAs.artist,
+      title: bestSpelling(heard, 'title') ?? knownAs.title,
+    };
   }
 
   private place(title: Title, name?: HeardName): Song | undefined {
@@ -151,7 +149,8 @@ export class Songs {
   }
 
   private file(title: Title, song: Song | undefined): void {
-    song?.titles.push(title);
+    if (song) song.titles.push(title);
+    else title.songId = undefined;
     this.byText.set(title.text, song);
   }
 
