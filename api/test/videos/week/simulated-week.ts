@@ -3,6 +3,8 @@ import { CHART_SIZE, type ChartSong } from '@greek-radio/domain/models/video';
 import { parseTrack } from '@greek-radio/domain/stream/track';
 import type { Airplay } from '../../../src/videos/chart/airplay';
 import { daysBefore, startOfDay } from '../../../src/videos/chart/athens-days';
+import { rankChart } from '../../../src/videos/chart/chart';
+import { radio } from '../radio';
 import { Dice } from './dice';
 import { fullName, madeUpPerson, madeUpSongs, phrase, type MadeUpSong } from './made-up-songs';
 import { houseStyle } from './spellings';
@@ -13,13 +15,13 @@ const SECOND = 1000;
 const HOUR = 3600 * SECOND;
 const READ_EVERY = 110 * SECOND;
 
-export interface Read {
+interface Read {
   stationId: string;
   track: Track;
   at: number;
 }
 
-export interface SimulatedWeek {
+interface SimulatedWeek {
   songs: MadeUpSong[];
   /** What a watcher would hear, in order. */
   reads: Read[];
@@ -28,11 +30,17 @@ export interface SimulatedWeek {
   songByTitle: Map<string, MadeUpSong>;
 }
 
+interface CountedWeek extends SimulatedWeek {
+  airplay: Airplay;
+  /** The Songs view. */
+  rows: ChartSong[];
+}
+
 /**
  * Thirty stations around the clock. Between songs they send slogans, programme names and national
  * adverts, which are written just as songs are.
  */
-export function simulateWeek(seed: number, lastDay: string): SimulatedWeek {
+function simulateWeek(seed: number, lastDay: string): SimulatedWeek {
   const dice = new Dice(seed);
   const songs = madeUpSongs(dice, SONGS);
   const week: SimulatedWeek = { songs, reads: [], plays: new Map(), songByTitle: new Map() };
@@ -81,13 +89,18 @@ export function simulateWeek(seed: number, lastDay: string): SimulatedWeek {
   return week;
 }
 
-export async function hearAll(airplay: Airplay, reads: Read[]): Promise<void> {
-  for (const { stationId, track, at } of reads) airplay.hear(stationId, track, at);
+/** A simulated week, heard by a backend with no library. */
+export async function countWeek(seed: number, lastDay: string): Promise<CountedWeek> {
+  const week = simulateWeek(seed, lastDay);
+  const { airplay } = await radio();
+  for (const { stationId, track, at } of week.reads) airplay.hear(stationId, track, at);
   await airplay.settle();
+  const { songs: rows } = await rankChart(airplay, { order: 'airplay', today: lastDay });
+  return { ...week, airplay, rows };
 }
 
 /** How many of the 50 rows are right in each way. Songs with equal plays may stand in either order. */
-export function scoreChart(week: SimulatedWeek, airplay: Airplay, rows: ChartSong[]) {
+export function scoreChart({ airplay, rows, ...week }: CountedWeek) {
   const truePlays = [...week.plays.values()].sort((a, b) => b - a);
   const seen = new Set<MadeUpSong>();
   const score = { songs: 0, order: 0, plays: 0, names: 0, junk: 0 };
