@@ -3,7 +3,8 @@ import type { Settings } from '@greek-radio/api/settings';
 import { loadStations } from '@greek-radio/api/stations/catalogue';
 import { checkCatalogue } from '@greek-radio/api/stations/check-catalogue';
 import { stationAddresses } from '@greek-radio/domain/station-addresses';
-import { SingleBar } from 'cli-progress';
+import { sortInto } from './findings-report';
+import { withProgress } from './progress';
 import { stationReport, verdictOf } from './station-report';
 
 const MAX_TIMEOUT_SECONDS = 120;
@@ -27,17 +28,23 @@ export async function runCheckStations(
     );
   }
   const skipped: string[] = [];
-  const stations = await loadStations(stationsFile, (line) => skipped.push(line));
+  const ignored: string[] = [];
+  const stations = await loadStations(
+    stationsFile,
+    sortInto({ problems: skipped, notes: ignored }),
+  );
 
-  // The bar goes to standard error, and only to a terminal.
-  const bar = new SingleBar({ format: '{bar} {value}/{total} addresses', clearOnComplete: true });
-  bar.start(stations.flatMap(stationAddresses).length, 0);
-  const checks = await checkCatalogue(stations, {
-    deadlineMs: seconds * 1000,
-    onAddressChecked: () => bar.increment(),
-  }).finally(() => bar.stop());
+  const total = stations.flatMap(stationAddresses).length;
+  const checks = await withProgress('addresses', (onProgress) => {
+    let done = 0;
+    onProgress(done, total);
+    return checkCatalogue(stations, {
+      deadlineMs: seconds * 1000,
+      onAddressChecked: () => onProgress(++done, total),
+    });
+  });
 
-  if (json) print(JSON.stringify({ stations: checks, skipped }, null, 2));
-  else for (const line of [...skipped, ...stationReport(checks)]) print(line);
+  if (json) print(JSON.stringify({ stations: checks, skipped, ignored }, null, 2));
+  else for (const line of [...skipped, ...ignored, ...stationReport(checks)]) print(line);
   return skipped.length > 0 || checks.some((check) => verdictOf(check) === 'dead') ? 1 : 0;
 }

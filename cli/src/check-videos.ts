@@ -1,8 +1,13 @@
 import type { Settings } from '@greek-radio/api/settings';
 import { readChartGaps } from '@greek-radio/api/videos/chart/gaps';
+import { checkClip } from '@greek-radio/api/videos/import/check-clip';
+import { forEachClip, hasFfmpeg } from '@greek-radio/api/videos/import/ffmpeg';
+import type { Findings } from '@greek-radio/api/videos/import/findings';
 import { Library, songName } from '@greek-radio/api/videos/library/library';
 import { libraryFile, readEntries } from '@greek-radio/api/videos/library/library-entry';
 import { CHART_SIZE } from '@greek-radio/domain/models/video';
+import { findingsReport, sortInto } from './findings-report';
+import { withProgress } from './progress';
 
 type Print = (line: string) => void;
 
@@ -29,19 +34,40 @@ async function listGaps(library: Library, dataDir: string, print: Print): Promis
   }
 }
 
-/** Reads the library as the backend would, and changes nothing. Exits 1 if an entry is skipped. */
+async function checkClips(
+  { videos }: Library,
+  { problems, notes }: Findings,
+  print: Print,
+): Promise<void> {
+  const files = [...new Set(videos.flatMap(({ file }) => file ?? []))];
+  if (files.length === 0) return;
+  if (!(await hasFfmpeg())) {
+    return print('Not checked: whether phones play the files. That needs ffmpeg with its ffprobe.');
+  }
+  const checks = await withProgress('clips', (onProgress) =>
+    forEachClip(files, onProgress, async (file) => ({ file, ...(await checkClip(file)) })),
+  );
+  for (const { file, problem, note } of checks) {
+    if (problem) problems.push(`${file}: ${problem}`);
+    if (note) notes.push(`${file}: ${note}`);
+  }
+  print(`Files that phones play: ${checks.filter(({ problem }) => !problem).length}`);
+}
+
+/**
+ * Reads the library as the backend would, and changes nothing. Exits 1 if an entry is skipped, or
+ * has a clip that phones can't play.
+ */
 export async function runCheckVideos(
   { videoLibrary, dataDir }: Settings,
   { print }: { print: Print },
 ): Promise<number> {
-  const problems: string[] = [];
-  const library = await Library.index(
-    await readEntries(videoLibrary, (line) => problems.push(line)),
-  );
+  const findings: Findings = { problems: [], notes: [] };
+  const library = await Library.index(await readEntries(videoLibrary, sortInto(findings)));
   print(libraryFile(videoLibrary));
   describeLibrary(library, print);
-  for (const problem of problems) print(problem);
-  print('');
+  await checkClips(library, findings, print);
+  for (const line of ['', ...findingsReport(findings)]) print(line);
   await listGaps(library, dataDir, print).catch((error: Error) => print(error.message));
-  return problems.length > 0 ? 1 : 0;
+  return findings.problems.length > 0 ? 1 : 0;
 }

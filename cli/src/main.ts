@@ -5,6 +5,7 @@ import { COMMANDS } from '../../scripts/launch/usage.js';
 import { runCheckStations } from './check-stations';
 import { runCheckVideos } from './check-videos';
 import { startDemo } from './demo';
+import { runImportVideos } from './import-videos';
 import type { Installation } from './installation';
 import { startApp, startBackendAlone } from './servers';
 import { runUntilStopped } from './until-stopped';
@@ -30,6 +31,16 @@ export async function main(args: string[], installation: Installation): Promise<
     .option('--json', 'print the results as JSON')
     .action(async (options: { timeout: string; json?: boolean }) => {
       exitCode = await runCheckStations(settings(), { ...options, print: console.log });
+    });
+  command('import-videos')
+    .argument('<folder>', 'holds clips named "Artist - Title", in subfolders too')
+    .option(
+      '--sheet <file>',
+      "a CSV of names, views and addresses (default: the folder's videos.csv)",
+    )
+    .showHelpAfterError()
+    .action(async (folder: string, options: { sheet?: string }) => {
+      exitCode = await runImportVideos(folder, { ...options, print: console.log });
     });
   command('check-videos').action(async () => {
     exitCode = await runCheckVideos(settings(), { print: console.log });

@@ -35,6 +35,21 @@ describe('the installed package', () => {
     assert.equal((await (await fetch(`${url}/videos/top-greece`)).json()).length, 50);
   });
 
+  it('imports a folder with a spreadsheet, and serves what it wrote', async (t) => {
+    const [folder, sheet] = [scratchFolder(), join(scratchFolder(), 'names.csv')];
+    writeFileSync(join(folder, '01. Vissi - Dodeka (Official Video).mp4'), 'clip');
+    writeFileSync(sheet, 'artist;title;channel\r\nVissi;Dodeka;Ποπ\r\n');
+    const run = runNode([command, 'import-videos', folder, '--sheet', sheet], { PATH: '' });
+    const { code, output } = await run.ended;
+    assert.match(output, /^Not checked.*videos\.json: 1 added/s);
+    assert.equal(code, 0);
+
+    const serve = runNode([command, 'serve'], { VIDEO_LIBRARY: folder });
+    t.after(() => serve.process.kill());
+    const [video] = await (await fetch(`${await serve.address()}/videos/search?q=δωδεκα`)).json();
+    assert.deepEqual([video.videoId, video.channel], ['vissi-dodeka', 'Ποπ']);
+  });
+
   it('on an old Node with no micromamba, gives help but otherwise stops in one sentence', async () => {
     const env = { PATH: '', XDG_CACHE_HOME: scratchFolder() };
     assert.equal((await runNode([...AS_NODE_20, command, '--help'], env).ended).code, 0);

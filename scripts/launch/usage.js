@@ -6,7 +6,8 @@ export const COMMANDS = {
   demo: 'The same with stand-in stations on this machine; needs no internet',
   serve: 'Serve the backend alone, as deployed for phones',
   'check-stations': 'Try the addresses of the station list',
-  'check-videos': 'Check the video library',
+  'import-videos': 'Write or update videos.json from the clips in a folder',
+  'check-videos': 'Check the video library, and list the charted songs that it lacks',
 };
 
 const SETTINGS = {
@@ -21,7 +22,7 @@ const SETTINGS = {
 };
 
 const OPTIONS = {
-  '-h, --help': "Show this help, or after a check that check's options",
+  '-h, --help': 'Show this help, or after a check or the import its options',
   '-v, --version': 'Show the version',
 };
 
@@ -32,6 +33,7 @@ const list = (entries) =>
     .join('\n');
 
 export const HELP = `Usage: greek-radio [command]
+       greek-radio import-videos FOLDER [--sheet FILE]
 
 Commands:
 ${list(COMMANDS)}
@@ -47,8 +49,10 @@ ${list(SETTINGS)}`;
  * @returns {keyof typeof COMMANDS | 'help' | 'version'} What they ask for.
  */
 export function readRequest([command = 'start', ...rest]) {
-  // The checks have options of their own, which the command line reads.
-  if (command === 'check-stations' || command === 'check-videos') return command;
+  // These have options of their own, which the command line reads.
+  if (command === 'check-stations' || command === 'check-videos' || command === 'import-videos') {
+    return command;
+  }
   const given = (/** @type {string[]} */ ...flags) =>
     [command, ...rest].some((arg) => flags.includes(arg));
   if (given('-h', '--help', 'help')) return 'help';

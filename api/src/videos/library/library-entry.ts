@@ -19,7 +19,7 @@ export interface LibraryEntry {
   embedUrl?: string;
 }
 
-const CLIP_ENDINGS = ['.mp4', '.m4v', '.mov', '.webm'];
+export const CLIP_ENDINGS = ['.mp4', '.m4v', '.mov', '.webm'];
 // No SVG: served from our own address, its scripts would run as ours.
 const PICTURE_ENDINGS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.gif'];
 
@@ -33,7 +33,9 @@ function readCount(value: unknown): unknown {
   return typeof value === 'string' && count ? Number(count.replace(/\D/g, '')) : value;
 }
 
-function entrySchema(folder: string): z.ZodType<LibraryEntry> {
+type EntryShape = { [Name in keyof LibraryEntry]-?: z.ZodType<LibraryEntry[Name]> };
+
+export function entryFields(folder: string): z.ZodObject<EntryShape> {
   const text = z
     .string()
     .overwrite((pasted) => pasted.replace(/\s+/g, ' '))
@@ -51,32 +53,35 @@ function entrySchema(folder: string): z.ZodType<LibraryEntry> {
     }
   };
   const path = z.string().max(2048);
-  return z
-    .object({
-      videoId: z.string().regex(/^[\p{L}\p{N}_-][\p{L}\p{N}_.-]{0,63}$/u, {
-        error: 'must be up to 64 letters, digits, dots, dashes or underscores',
-      }),
-      artist: text,
-      title: text,
-      channel: text.optional(),
-      views: z.preprocess(readCount, z.int('must be a whole number').nonnegative()).optional(),
-      sample: z.boolean().optional(),
-      thumbnail: path
-        .refine((value) => !isWebAddress(value) || URL.canParse(value), 'is not a valid address')
-        .transform((value, context) =>
-          isWebAddress(value) ? value : located(PICTURE_ENDINGS, value, context),
-        )
-        .optional(),
-      file: path.transform((value, context) => located(CLIP_ENDINGS, value, context)).optional(),
-      url: webAddressSchema.optional(),
-      embedUrl: z
-        .url({ protocol: /^https$/, error: 'must be an https address' })
-        .max(2048)
-        .optional(),
-    })
-    .refine(({ file, url, embedUrl }) => [file, url, embedUrl].filter(Boolean).length === 1, {
-      error: 'needs exactly one of file, url and embedUrl',
-    });
+  return z.object({
+    videoId: z.string().regex(/^[\p{L}\p{N}_-][\p{L}\p{N}_.-]{0,63}$/u, {
+      error: 'must be up to 64 letters, digits, dots, dashes or underscores',
+    }),
+    artist: text,
+    title: text,
+    channel: text.optional(),
+    views: z.preprocess(readCount, z.int('must be a whole number').nonnegative()).optional(),
+    sample: z.boolean().optional(),
+    thumbnail: path
+      .refine((value) => !isWebAddress(value) || URL.canParse(value), 'is not a valid address')
+      .transform((value, context) =>
+        isWebAddress(value) ? value : located(PICTURE_ENDINGS, value, context),
+      )
+      .optional(),
+    file: path.transform((value, context) => located(CLIP_ENDINGS, value, context)).optional(),
+    url: webAddressSchema.optional(),
+    embedUrl: z
+      .url({ protocol: /^https$/, error: 'must be an https address' })
+      .max(2048)
+      .optional(),
+  });
+}
+
+export function entrySchema(folder: string): z.ZodType<LibraryEntry> {
+  return entryFields(folder).refine(
+    ({ file, url, embedUrl }) => [file, url, embedUrl].filter(Boolean).length === 1,
+    'needs exactly one of file, url and embedUrl',
+  );
 }
 
 /** The folder's good entries, in the file's order. The bad ones are named through `log`. */
