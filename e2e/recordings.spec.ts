@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { FrameReader } from '@greek-radio/domain/stream/frame-reader';
-import { button } from './support/app';
+import { button, miniPlayer } from './support/app';
 import { expectSilence, expectSound } from './support/audio';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu, listenTo, recordUntil, shareRecording } from './support/recordings';
@@ -30,10 +30,39 @@ test('acceptance check 8: 30 s of recording gives an entry of about 30 s that pl
   await expectSilence(page, RECORDING);
   await entry.click();
   await expectSound(page, RECORDING);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(miniPlayer(page)).not.toContainText('Paused');
+  await button(page, 'Stop').click();
+  await expectSilence(page, RECORDING);
   await button(page, 'Play').click();
   await expectSound(page);
-  await expectSilence(page, RECORDING);
 });
+
+for (const codec of ['mp3', 'aac'] as const) {
+  test(`a seek in an ${codec} recording is kept through the radio and a restart`, async ({
+    page,
+    startStack,
+  }) => {
+    const { url } = await startStack({ stations: { a: { codec } } });
+    await page.goto(url);
+    await listenTo(page, 'Stand-in a');
+    await recordUntil(page, '0:20');
+    await button(page, /^Play Stand-in a/).click();
+    await button(page, 'Pause').click();
+    await page.getByRole('slider', { name: 'Position' }).click();
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await button(page, 'Stand-in a').click();
+    await expectSound(page);
+
+    await page.goto(`${url}/recordings`);
+    const firstHeardAt = page.waitForFunction(
+      () => [...window.playedMedia].find((media) => !media.paused && !media.muted)?.currentTime,
+    );
+    await button(page, /^Play Stand-in a.* 0:(09|10) \/ 0:(19|20|21)$/).click();
+    expect(await (await firstHeardAt).jsonValue()).toBeGreaterThanOrEqual(9);
+    await expectSound(page, RECORDING);
+  });
+}
 
 test('a recording is renamed, shared, played offline to its end and deleted', async ({
   page,
@@ -85,6 +114,9 @@ test('a recording cut short by a closed page is there at the next start', async 
   await button(page, 'Back').click();
   await expect(page.getByTestId('recording-mark')).toHaveText(/0:(0[6-9]|1\d)/);
   await page.goto(`${url}/recordings`);
+  await expect(page.getByRole('status').filter({ hasText: 'The app closed' })).toContainText(
+    /Saved the first 0:\d\d/,
+  );
   await button(page, /^Play Stand-in a/).click();
   await expectSound(page, RECORDING);
 });

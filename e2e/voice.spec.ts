@@ -76,7 +76,7 @@ test('a held message is reviewed and mailed to the station, and the radio plays 
   expect((await download).suggestedFilename()).toBe('Voice message.webm');
   expect((await draftFrom(page, 'Send to friend')).pathname).toBe('');
 
-  await button(page, 'Play').click();
+  await button(page, 'Resume radio').click();
   await expectSound(page);
   await page.goto(`${url}/recordings`);
   await expect(button(page, /^Play Voice message/)).toContainText(name);
@@ -97,5 +97,6 @@ test("a screen reader's bare clicks start and stop a message, and so do taps", a
     await tap('Stop recording');
     await expect(page.getByText('We have no e-mail address for Stand-in a')).toBeVisible();
     await button(page, 'Delete and record again').click();
+    await button(page, 'Delete').click();
   }
 });
