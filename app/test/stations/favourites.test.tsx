@@ -1,7 +1,12 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import version1Settings from '../fixtures/settings-v1.json';
+import { createMMKV } from '../support/fake-mmkv';
+import { databaseFile } from '../support/fake-sqlite';
 import { launchApp } from '../support/launch-app';
 import { chooseFromMenu } from '../support/menu';
 import { eventually, sleep } from '../support/phone';
@@ -9,6 +14,7 @@ import { press } from '../support/press';
 import { startServers } from '../support/servers';
 import { startServices } from '../support/start-services';
 
+const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 const handleOf = (id) => new RegExp(`^Move Stand-in ${id}`);
 const isInOrder = (ids) =>
   eventually(() => {
@@ -64,4 +70,24 @@ test('a drag moves a favourite, no further than the ends, unless it is cancelled
   drag('b', 72, State.CANCELLED);
   await sleep(300);
   await isInOrder('dbca');
+});
+
+test('version 1 favourites open in the language of version 1 settings, and a move loses nothing', async () => {
+  const database = new DatabaseSync(databaseFile('user.db'));
+  database.exec(readFileSync(join(__dirname, '../fixtures/favourites-v1.sql'), 'utf8'));
+  for (const entry of Object.entries(version1Settings))
+    createMMKV({ id: 'settings' }).set(...entry);
+  const rows = () => database.prepare('SELECT * FROM favourites ORDER BY position').all();
+  const [first, second] = rows();
+  await startServers({ stations: { a: {} }, env: { WATCH_MAX_KBPS: '0' } });
+  await launchApp('/favourites');
+
+  await chooseFromMenu('Μετακίνηση: Ράδιο «Κύμα» & φίλοι, 2 από 2', 'Μετακίνηση προς τα πάνω');
+  await eventually(() =>
+    expect(rows()).toEqual([
+      { ...second, position: 0 },
+      { ...first, position: 1 },
+    ]),
+  );
+  database.close();
 });
