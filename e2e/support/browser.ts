@@ -10,6 +10,8 @@ import { findChromium } from '../../scripts/tasks/test-programs.js';
 import { installAudioSpy } from './audio';
 
 const LOOPBACK_HOST = /^(127\.0\.\d+\.\d+|localhost|)$/;
+/** Failed requests, and a notice that Paper's animations run in JavaScript, as all do in a browser. */
+const NO_FAULT = /^(Failed to load resource|Animated: `useNativeDriver` is not supported)/;
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
@@ -37,7 +39,7 @@ export const PHONE = {
 export interface BrowserRecord {
   /** Addresses off this machine that a page asked for; every one of them failed. */
   outsideRequests: string[];
-  /** Errors and warnings on the console, and uncaught errors. Failed requests are left out. */
+  /** Errors and warnings on the console, and uncaught errors. */
   consoleProblems: string[];
 }
 
@@ -50,7 +52,7 @@ export async function instrument(context: BrowserContext): Promise<BrowserRecord
   });
   context.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !message.text().startsWith('Failed to load resource')) {
+    if (isProblem && !NO_FAULT.test(message.text())) {
       record.consoleProblems.push(message.text());
     }
   });

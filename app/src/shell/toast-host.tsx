@@ -1,13 +1,11 @@
 import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { Snackbar, Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
-import { READING_WIDTH, SCREEN_MARGIN, SHORT_SCREEN, TOUCH_TARGET } from '@/theme/sizes';
+import { READING_WIDTH, SHORT_SCREEN, TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { PillButton } from '@/views/controls/pill-button';
 
 const SHOWN_MS = 7000;
 /** Clear of the mini player over the tab bar, and of Now Playing's controls. */
@@ -25,7 +23,6 @@ export function ToastHost(): ReactNode {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
   const { colors } = useAppTheme();
-  const { bottom } = useSafeAreaInsets();
   const clearance = useClearance();
   useEffect(() => {
     if (!toast) return;
@@ -38,58 +35,31 @@ export function ToastHost(): ReactNode {
 
   const { text, action } = toast;
   return (
-    <View style={[styles.layer, { bottom: bottom + clearance }]}>
-      <View
-        role="alert"
-        aria-live="polite"
-        style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
-      >
-        <Text variant="bodyMedium" style={[styles.text, { color: colors.inverseOnSurface }]}>
-          {text}
-        </Text>
-        {action && (
-          <PillButton
-            mode="text"
-            label={action.label}
-            tint={{ button: 'transparent', onButton: colors.inversePrimary }}
-            onPress={() => {
-              toasts.dismiss();
-              action.run();
-            }}
-          />
-        )}
-      </View>
-    </View>
+    <Snackbar
+      visible
+      role="alert"
+      // Paper's timer would not start again when one toast follows another.
+      duration={Infinity}
+      // The action may have shown a toast of its own.
+      onDismiss={() => toasts.store.getState().toast === toast && toasts.dismiss()}
+      action={
+        action && { label: action.label, onPress: () => action.run(), contentStyle: styles.action }
+      }
+      wrapperStyle={[styles.layer, { bottom: clearance }]}
+      style={styles.toast}
+      contentStyle={styles.text}
+    >
+      <Text variant="bodyMedium" style={{ color: colors.inverseOnSurface }}>
+        {text}
+      </Text>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: 8,
-    right: 8,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    minHeight: TOUCH_TARGET,
-    borderRadius: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: 4,
-    pointerEvents: 'box-none',
-  },
-  text: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 160,
-    paddingVertical: 12,
-    paddingRight: 12,
-    pointerEvents: 'none',
-  },
+  layer: { maxWidth: READING_WIDTH, alignSelf: 'center' },
+  // With large text the action moves under the message.
+  toast: { marginBottom: 0, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  text: { flexBasis: 132, pointerEvents: 'none' },
+  action: { minHeight: TOUCH_TARGET },
 });

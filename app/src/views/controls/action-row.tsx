@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '@/theme/theme';
 import { Icon, type Glyph } from './icon';
 
@@ -34,19 +34,15 @@ export function ActionRow({ glyph, title, summary, onPress, isOn, isBusy }: Prop
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
+    <TouchableRipple
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       disabled={isBusy}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && { backgroundColor: colors.surfaceVariant },
-        isBusy && styles.busy,
-      ]}
+      style={[styles.row, isBusy && styles.busy]}
     >
       {content}
-    </Pressable>
+    </TouchableRipple>
   );
 }
 

@@ -15,7 +15,10 @@ interface Props extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** A question, open while it is mounted. Children, such as a field, go under the message. */
+/**
+ * A question, open while it is mounted. Children, such as a field, go under the message. Paper's
+ * dialog would leave the focus on the screen behind it, and not move out of the keyboard's way.
+ */
 export function ConfirmDialog(props: Props): ReactNode {
   const { title, message, confirmLabel, cancelLabel, onConfirm, onCancel, children } = props;
   const { colors } = useAppTheme();

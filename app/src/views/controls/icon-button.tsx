@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { Icon, type Glyph } from './icon';
 
@@ -27,27 +28,23 @@ export function IconButton(props: IconButtonProps): ReactNode {
     disabled,
   } = props;
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <PaperIconButton
+      icon={() => <Icon glyph={glyph} size={iconSize} color={color} />}
+      iconColor={color}
+      containerColor={background}
+      accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [
+      // It is large enough already, and would take its neighbours' taps.
+      hitSlop={0}
+      style={[
         styles.button,
-        { minWidth: size, height: size, borderRadius: size / 2, backgroundColor: background },
-        pressed && (background ? styles.pressedFilled : styles.pressed),
+        { minWidth: size, width: size, height: size, borderRadius: size / 2 },
         disabled && styles.disabled,
         props.style,
       ]}
-    >
-      <Icon glyph={glyph} size={iconSize} color={color} />
-    </Pressable>
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center' },
-  pressed: { backgroundColor: 'rgba(128, 140, 160, 0.24)' },
-  pressedFilled: { opacity: 0.7 },
-  disabled: { opacity: 0.38 },
-});
+const styles = StyleSheet.create({ button: { margin: 0 }, disabled: { opacity: 0.38 } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon, type Glyph } from './icon';
@@ -29,23 +29,29 @@ export function PillButton(props: Props): ReactNode {
     }[mode];
 
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role="button"
       aria-label={label}
       disabled={disabled}
+      // The ripple is a faint wash of this colour.
+      theme={{ colors: { onSurface: onButton } }}
       onPress={() => onPress()}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         mode === 'text' && styles.textButton,
-        { backgroundColor: button, opacity: disabled ? 0.38 : pressed ? 0.7 : 1 },
+        { backgroundColor: button },
+        disabled && styles.disabled,
         style,
       ]}
     >
-      {glyph && <Icon glyph={glyph} size={20} color={onButton} />}
-      <Text variant="labelLarge" style={[styles.label, { color: onButton }]}>
-        {label}
-      </Text>
-    </Pressable>
+      <>
+        {glyph && <Icon glyph={glyph} size={20} color={onButton} />}
+        <Text variant="labelLarge" style={[styles.label, { color: onButton }]}>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
   );
 }
 
@@ -62,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  disabled: { opacity: 0.38 },
   textButton: { paddingHorizontal: 12 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

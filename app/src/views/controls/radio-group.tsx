@@ -1,8 +1,8 @@
 import checkedIcon from '@iconify-icons/ic/round-radio-button-checked';
 import uncheckedIcon from '@iconify-icons/ic/round-radio-button-unchecked';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from './icon';
@@ -15,27 +15,30 @@ interface Props<Choice extends string> {
   onChoose(choice: Choice): void;
 }
 
+/** Paper's radio items hold a second radio each, and don't tell a browser which one is chosen. */
 export function RadioGroup<Choice extends string>(props: Props<Choice>): ReactNode {
   const { label, choices, names, chosen, onChoose } = props;
   const { colors } = useAppTheme();
   return (
     <View role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
-        <Pressable
+        <TouchableRipple
           key={choice}
           role="radio"
           aria-checked={choice === chosen}
           onPress={() => onChoose(choice)}
-          style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+          style={styles.choice}
         >
-          <Icon
-            glyph={choice === chosen ? checkedIcon : uncheckedIcon}
-            color={choice === chosen ? colors.primary : undefined}
-          />
-          <Text variant="bodyLarge" style={styles.name}>
-            {names[choice]}
-          </Text>
-        </Pressable>
+          <>
+            <Icon
+              glyph={choice === chosen ? checkedIcon : uncheckedIcon}
+              color={choice === chosen ? colors.primary : undefined}
+            />
+            <Text variant="bodyLarge" style={styles.name}>
+              {names[choice]}
+            </Text>
+          </>
+        </TouchableRipple>
       ))}
     </View>
   );
@@ -49,6 +52,5 @@ const styles = StyleSheet.create({
     gap: 16,
     paddingVertical: 12,
   },
-  pressed: { opacity: 0.6 },
   name: { flex: 1 },
 });

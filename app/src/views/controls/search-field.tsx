@@ -1,15 +1,14 @@
 import clearIcon from '@iconify-icons/ic/round-close';
 import searchIcon from '@iconify-icons/ic/round-search';
 import { MAX_QUERY_LENGTH } from '@greek-radio/domain/matching/words';
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
 import { searchText } from '@/locales/search';
 import { useText } from '@/locales/use-text';
-import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
-import { useAppTheme } from '@/theme/theme';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
+import { OUTLINED } from './text-field';
 
 interface Props {
   /** Shown while the field is empty, and read by screen readers. */
@@ -18,61 +17,49 @@ interface Props {
   onChange(value: string): void;
 }
 
+/** Not Paper's search bar, whose clear button takes the focus even while it can't be seen. */
 export function SearchField({ label, value, onChange }: Props): ReactNode {
-  const { colors } = useAppTheme();
   const text = useText(searchText);
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const [isFocused, setFocused] = useState(false);
-  const clear = (): void => {
-    onChange('');
-    input.current?.focus();
-  };
+  const magnifier = (
+    <TextInput.Icon
+      icon={() => <Icon glyph={searchIcon} />}
+      aria-hidden
+      tabIndex={-1}
+      style={styles.icon}
+    />
+  );
+  const clearButton = (
+    <TextInput.Icon
+      icon={() => <Icon glyph={clearIcon} />}
+      accessibilityLabel={text.clear}
+      onPress={() => onChange('')}
+      style={styles.icon}
+    />
+  );
 
   return (
-    <View style={[styles.field, { borderColor: isFocused ? colors.primary : colors.outline }]}>
-      <Icon glyph={searchIcon} color={isFocused ? colors.primary : undefined} />
+    <View style={styles.field}>
       <TextInput
-        ref={input}
+        {...OUTLINED}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         // Greeklish would be "corrected" into English.
         autoCorrect={false}
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface }]}
+        left={magnifier}
+        right={value !== '' && clearButton}
       />
-      {value !== '' && <IconButton glyph={clearIcon} label={text.clear} onPress={clear} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SCREEN_MARGIN,
-    marginTop: 12,
-    paddingLeft: 12,
-    borderWidth: 1,
-    borderRadius: 12,
-  },
-  // The border shows the focus, in place of a browser's own ring.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET + 2,
-    paddingHorizontal: 12,
-    fontFamily: FONT.regular,
-    fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  field: { marginHorizontal: SCREEN_MARGIN, marginTop: 12 },
+  icon: { margin: 0, width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
 });
