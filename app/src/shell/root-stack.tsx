@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { VideoHost } from '@/features/videos/video-host';
 import { useAppTheme } from '@/theme/theme';
+import { RecordingQuestion } from '@/views/recordings/recording-question';
 import { ToastHost } from './toast-host';
 
 export function RootStack(): ReactNode {
@@ -16,6 +17,7 @@ export function RootStack(): ReactNode {
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
         />
       </VideoHost>
+      <RecordingQuestion />
       <ToastHost />
     </View>
   );
