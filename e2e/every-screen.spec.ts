@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, stationButton } from './support/app';
+import { button, miniPlayer, stationButton } from './support/app';
 import { expectSound } from './support/audio';
 import { expect, test } from './support/fixtures';
 import { scaleText } from './support/screenshot';
@@ -25,13 +25,16 @@ const ROUTES = [
   '/browse',
   '/search',
   '/recordings',
+  '/favourites',
   '/now-playing',
+  '/recent-songs',
   '/top-50',
   '/video',
   '/voice',
   '/car',
   '/data-usage',
   '/settings',
+  '/station-request',
 ];
 const LOOKS = [
   { width: 320, locale: 'el-GR', colorScheme: 'dark', textScale: 2 },
@@ -76,6 +79,8 @@ for (const { width, textScale, ...look } of LOOKS) {
       const { url } = await startStack({ stations });
       await page.goto(url);
       await stationButton(page, LONG_NAME).click();
+      await miniPlayer(page).getByRole('button', { name: LONG_NAME }).click();
+      await page.getByTestId('favourites').waitFor();
 
       for (const route of ROUTES) {
         await page.goto(url + route);
