@@ -41,7 +41,9 @@ export function FavouritesRow({ tileSize }: { tileSize: number }): ReactNode {
             testID="favourites"
             data={list.stations}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <StationTile station={item} list={list} size={tileSize} />}
+            renderItem={({ item }) => (
+              <StationTile station={item} list={list} size={tileSize} nameLines={1} />
+            )}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.tiles}
           />

@@ -63,7 +63,9 @@ export function HomeScreen(): ReactNode {
         numColumns={columns}
         initialNumToRender={3}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <StationTile station={item} list={list} size={tileSize} />}
+        renderItem={({ item }) => (
+          <StationTile station={item} list={list} size={tileSize} nameLines={2} />
+        )}
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
         refreshing={isRefreshing}

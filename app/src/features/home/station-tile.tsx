@@ -16,9 +16,11 @@ interface Props {
   station: Station;
   list: StationList;
   size: number;
+  nameLines: number;
 }
 
-export const StationTile = memo(function StationTile({ station, list, size }: Props): ReactNode {
+export const StationTile = memo(function StationTile(props: Props): ReactNode {
+  const { station, list, size, nameLines } = props;
   const { colors } = useAppTheme();
   const isTunedIn = useIsTunedIn(station.id);
 
@@ -32,7 +34,7 @@ export const StationTile = memo(function StationTile({ station, list, size }: Pr
         )}
         <Text
           variant="labelLarge"
-          numberOfLines={2}
+          numberOfLines={nameLines}
           style={[styles.name, isTunedIn && { color: colors.primary, fontFamily: FONT.bold }]}
         >
           {station.name}
@@ -43,12 +45,12 @@ export const StationTile = memo(function StationTile({ station, list, size }: Pr
   );
 });
 
-/** Unseen, and as tall as the tallest tile of this size, at any text size. */
+/** Unseen, and as tall as a tile with one line for its name, at any text size. */
 export function TileStrut({ size }: Pick<Props, 'size'>): ReactNode {
   return (
     <View aria-hidden style={[styles.tile, styles.strut, { paddingTop: size }]}>
-      <Text variant="labelLarge" numberOfLines={2} style={[styles.name, { width: size }]}>
-        {'\u00a0\n\u00a0'}
+      <Text variant="labelLarge" numberOfLines={1} style={[styles.name, { width: size }]}>
+        {'\u00a0'}
       </Text>
     </View>
   );
