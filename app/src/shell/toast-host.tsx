@@ -59,7 +59,7 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   layer: { maxWidth: READING_WIDTH, alignSelf: 'center' },
   // With large text the action moves under the message.
-  toast: { marginBottom: 0, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  toast: { marginBottom: 0, borderRadius: 8, flexWrap: 'wrap', justifyContent: 'flex-end' },
   text: { flexBasis: 132, pointerEvents: 'none' },
   action: { minHeight: TOUCH_TARGET },
 });

@@ -41,7 +41,7 @@ export function ConfirmDialog(props: Props): ReactNode {
           style={[styles.dialog, { backgroundColor: colors.surfaceContainer }]}
           contentContainerStyle={styles.content}
         >
-          <Text variant="headlineSmall" role="heading" aria-level={2}>
+          <Text variant="headlineSmall" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {message && <Text variant="bodyMedium">{message}</Text>}

@@ -7,7 +7,7 @@ import { useAppTheme } from '@/theme/theme';
 export const OUTLINED = {
   mode: 'outlined',
   outlineStyle: { borderRadius: 12 },
-  style: { height: 52 },
+  style: { height: 52, backgroundColor: 'transparent' },
   maxFontSizeMultiplier: 2,
 } as const;
 
