@@ -5,7 +5,7 @@ export type ParsedEntry<T> =
   | {
       ok: true;
       value: T;
-      /** The optional numbers that could not be read, each with its cause. */
+      /** The optional fields that could not be read, each with its cause. */
       ignored: string[];
     }
   | { ok: false; problem: string };
@@ -16,6 +16,9 @@ type Fields = Record<PropertyKey, unknown>;
 /** Our formats nest no deeper than this, so anything below it is left for the schema to refuse. */
 const MAX_DEPTH = 3;
 const MAX_ISSUES_NAMED = 3;
+
+/** Marks a schema's own issue with a field that the entry can do without. */
+export const COSTS_ONLY_ITS_FIELD = { code: 'custom', params: { isSpare: true } } as const;
 
 /**
  * Checks one entry of an operator's list, forgiving what spreadsheets and people do to JSON:
@@ -30,12 +33,14 @@ export function parseEntry<T>(schema: z.ZodType<T>, entry: unknown): ParsedEntry
     for (const issue of result.error.issues) retype(tidied, issue);
     result = parse();
   }
-  const badNumbers = result.error?.issues.filter(isAboutNumber) ?? [];
-  if (badNumbers.length > 0) {
-    for (const issue of badNumbers) setField(tidied, issue, undefined);
-    result = parse();
+  const ignored: string[] = [];
+  for (const costsOnlyItsField of [isAboutNumber, isMarkedSpare]) {
+    const issues = result.error?.issues.filter(costsOnlyItsField) ?? [];
+    for (const issue of issues) setField(tidied, issue, undefined);
+    if (issues.length > 0) result = parse();
+    ignored.push(...issues.map(describe));
   }
-  if (result.success) return { ok: true, value: result.data, ignored: badNumbers.map(describe) };
+  if (result.success) return { ok: true, value: result.data, ignored };
   const issues = result.error.issues.slice(0, MAX_ISSUES_NAMED);
   return { ok: false, problem: issues.map(describe).join('; ') };
 }
@@ -78,10 +83,14 @@ function isAboutNumber(issue: Issue): boolean {
   return type === 'number' || type === 'int';
 }
 
+const isMarkedSpare = (issue: Issue): boolean => issue.code === 'custom' && !!issue.params?.isSpare;
+
 function setField(entry: unknown, { path }: Issue, value: unknown): void {
   const field = path.at(-1);
   const owner = path.slice(0, -1).reduce((at, key) => at[key] as Fields, entry as Fields);
-  if (field !== undefined) owner[field] = value;
+  if (field === undefined) return;
+  if (value === undefined) delete owner[field];
+  else owner[field] = value;
 }
 
 function describe(issue: Issue): string {

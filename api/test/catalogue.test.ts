@@ -73,3 +73,49 @@ test('a contact on a .ελ domain loads', async (t) => {
   const listed = { ...STATION, producerEmail: 'studio@ράδιο.ελ', stationEmail: 'info@ράδιο.ελ' };
   assert.deepEqual(await load(t, JSON.stringify([listed])), { stations: [listed], logged: [] });
 });
+
+test("a producer's phone is served as one international number", async (t) => {
+  const athens = '+30 21 0123 4567';
+  const phones: [listed: string | number, served: string, country?: string][] = [
+    ['210 1234567 - 210 7654321', athens],
+    ['2310/123456', '+30 231 012 3456'],
+    ['+30 (0)210 1234567', athens],
+    ['Studio 2: 210 1234567', athens],
+    ['Studio 1: 210 1234567, Studio 2: 210 7654321', athens],
+    ['2101234567,6971234567', athens],
+    ['+30 2101234567 2107654321', athens],
+    ['Fax: 210 7654321, Τηλ.: 210 1234567', athens],
+    ['210 7654321 (fax); 210 1234567', athens],
+    ['Τηλ./Fax: 210 1234567', athens],
+    ['Τηλ. 210 1234567 (εσωτ. 12)', `${athens} ext. 12`],
+    ['0030 210.123.4567', athens],
+    [2101234567, athens],
+    ['22 123456 / 22 123457', '+357 22 123456', 'CY'],
+    ['+30 000 000 0000', '+30 000 000 0000'],
+  ];
+  const listed = phones.map(([producerPhone, , country = 'GR'], id) => ({
+    ...STATION,
+    id,
+    producerPhone,
+    country,
+  }));
+  const { stations, logged } = await load(t, JSON.stringify(listed));
+  assert.deepEqual(
+    [stations.map(({ producerPhone }) => producerPhone), logged],
+    [phones.map(([, served]) => served), []],
+  );
+});
+
+test('an unclear phone is named and left out, and its station stays', async (t) => {
+  for (const producerPhone of [
+    '210 123456',
+    '+30 210 12345678',
+    '210 1234567-8',
+    'SMS 54045',
+    'μόνο με e-mail',
+  ]) {
+    const { stations, logged } = await load(t, JSON.stringify([{ ...STATION, producerPhone }]));
+    assert.deepEqual(stations, [STATION]);
+    assert.ok(logged[0]?.includes(`("7"): ignored producerPhone "${producerPhone}"`), logged[0]);
+  }
+});

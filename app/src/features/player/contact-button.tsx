@@ -4,6 +4,7 @@ import contactIcon from '@iconify-icons/ic/outline-contact-mail';
 import mailIcon from '@iconify-icons/ic/outline-mail';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { logFailure, logged } from '@/core/platform/event-log';
 import { composeMail } from '@/core/platform/mail/compose-mail';
 import { useServices } from '@/core/use-services';
 import { contactText } from '@/locales/contact';
@@ -26,12 +27,15 @@ export function ContactButton({ station }: { station: Station }): ReactNode {
   const mail = async (to: string): Promise<void> => {
     setOpen(false);
     const draft = { to, subject: text.subject(name), body: '' };
-    const outcome = await composeMail(draft).catch(() => undefined);
+    const outcome = await composeMail(draft).catch(logged('Opening a mail to the producer'));
     if (outcome !== 'opened') toasts.show({ text: text.mailFailed(to) });
   };
   const call = async (url: string): Promise<void> => {
     setOpen(false);
-    await Linking.openURL(url).catch(() => toasts.show({ text: text.callFailed(producerPhone) }));
+    await Linking.openURL(url).catch((error: unknown) => {
+      logFailure('Calling the producer', error);
+      toasts.show({ text: text.callFailed(producerPhone) });
+    });
   };
 
   return (
