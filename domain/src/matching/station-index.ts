@@ -34,7 +34,7 @@ interface Entry {
 // A posting packs a station's position, and the fit of the whole word, into one small integer.
 const FIT_BITS = 3;
 const FIT_MASK = (1 << FIT_BITS) - 1;
-const GREEK = /^[α-ωϊϋ]+$/;
+const MAY_BE_DECLINED = /^[α-ωϊϋ]{3,}$/;
 /** A query is taken apart at these, so they need not be filed joined to their neighbours. */
 const STANDS_APART = /^(?:radio|fm|\d+)$/;
 
@@ -118,7 +118,7 @@ export class StationIndex {
   private listsOf(word: string): number[][] {
     const entries = this.words.valuesOf(word);
     const { postings } = (entries[0] ??= { word: new Spelling(word), postings: [] });
-    return GREEK.test(word) ? [postings, this.stems.valuesOf(stemOf(word))] : [postings];
+    return MAY_BE_DECLINED.test(word) ? [postings, this.stems.valuesOf(stemOf(word))] : [postings];
   }
 
   private listsOfDetail(detail: string): number[][] {

@@ -2,6 +2,8 @@ import { fold } from './fold';
 import { splitWords } from './words';
 
 const SPELT_OUT_FM = /(?<!\p{L})(?:εφ ?εμ|ef ?em|f\.m)(?!\p{L})/gu;
+/** Folding would take "Χανιάfm" for one Latin word that was typed with Greek look-alikes. */
+const CHANGE_OF_ALPHABET = /(?<=[Ά-ώ])(?=fm|radio)|(?<=radio)(?=[Ά-ώ])/gi;
 const DECIMAL_MARK = /(?<=\d)[.,](?=\d)/g;
 const GLUED_FM = /(?:fm|φμ)(?!\p{L})/gu;
 /** "Ραδιόφωνο" is one word, also while it is being typed. */
@@ -12,12 +14,14 @@ const NUMBER_EDGE = /(?<=\p{L})(?=\d{2})|(?<=\p{L}{3})(?=\d\b)|(?<=\d{2})(?=\p{L
 const HAS_DIGIT = /\d/;
 /** The endings of Greek nouns and adjectives, in both alphabets, after a stem with a vowel in it. */
 const DECLINED =
-  /^(.*?(?:[αεηιουωaeiouwy]|(?<!c)h).*?)(?:ουσ?|οι|[αεηοω]σ?|ων|o[uy]s?|oi|[aehiow]s?|[ow]n)$/;
+  /^(.*?(?:[αεηιουωaeiouwy]|(?<!c)h).*?)(?:εωσ|ουσ?|οι|[αεηοω]σ?|ων|ews|o[uy]s?|oi|[aehiow]s?|[ow]n)$/;
 const MOST_WORDS_JOINED = 3;
 
 /** The folded words of a name or a query. "Real FM 97.8" and "realfm97,8" give the same three. */
 export function stationWords(text: string): string[] {
-  const folded = fold(text).replaceAll("'", '').replace(SPELT_OUT_FM, 'fm');
+  const folded = fold(text.replace(CHANGE_OF_ALPHABET, ' '))
+    .replaceAll("'", '')
+    .replace(SPELT_OUT_FM, 'fm');
   const apart = folded.replace(GLUED_FM, ' fm ').replace(GLUED_RADIO, ' radio ');
   return splitWords(
     HAS_DIGIT.test(apart) ? apart.replace(DECIMAL_MARK, '').replace(NUMBER_EDGE, ' ') : apart,

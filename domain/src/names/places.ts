@@ -23,7 +23,7 @@ const TOWNS: Names[] = [
   { en: 'Agios Nikolaos', el: 'Άγιος Νικόλαος', also: 'Λασίθι' },
   { en: 'Agrinio', el: 'Αγρίνιο', also: 'Αιτωλοακαρνανία' },
   { en: 'Aigio', el: 'Αίγιο', also: 'Αχαΐα' },
-  { en: 'Alexandroupoli', el: 'Αλεξανδρούπολη', also: 'Έβρος' },
+  { en: 'Alexandroupoli', el: 'Αλεξανδρούπολη', also: 'Αλεξπολη Έβρος' },
   { en: 'Amaliada', el: 'Αμαλιάδα', also: 'Ηλεία' },
   { en: 'Amfissa', el: 'Άμφισσα', also: 'Φωκίδα' },
   { en: 'Argos', el: 'Άργος', also: 'Αργολίδα' },

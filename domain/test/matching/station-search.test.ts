@@ -20,8 +20,7 @@ const missesOf = ({ queries }: { queries: Record<string, string[]> }) =>
 
 test('each labelled query has its station among the first five', () => {
   assert.deepEqual(missesOf(wellKnown), []);
-  // No rule turns a name back into the English word that it came from.
-  assert.deepEqual(missesOf(others), ['shock fm']);
+  assert.deepEqual(missesOf(others), []);
 });
 
 test('every station is found by its name, also joined up or with a word for radio', () => {
@@ -40,6 +39,11 @@ test('a word for radio never prevents a match, even half typed', () => {
   for (const word of ['f', 'fm', 'φμ', 'εφ εμ', 'rad', 'radio', 'ράδιο', 'ραδιόφ', 'radiofwno']) {
     assert.deepEqual(ids(`μελωδια ${word}`).sort(), ids('μελωδια').sort(), word);
   }
+});
+
+test('a Latin word for radio may be glued to a Greek name', () => {
+  assert.equal(names('χανιαfm')[0], 'Ράδιο Χανιά 99.6');
+  assert.equal(names('radioικαρια')[0], 'Ράδιο Ικαρία 87.6');
 });
 
 test('a word for radio helps the stations that have it', () => {
@@ -70,6 +74,7 @@ test('a town or a style finds the same stations in any of its forms', () => {
     ['ποντιακά', 'ποντιακό', 'pontiaka'],
     ['Ιωάννινα', 'Γιάννενα', 'Ιωαννίνων', 'giannena'],
     ['Θεσσαλονίκη', 'Σαλονίκη', 'Θεσσαλονίκης', 'Θεσ/νίκη', '8essalonikhs'],
+    ['Τρίπολη', 'Τρίπολης', 'Τριπόλεως', 'tripolews'],
     ['Ηράκλειο', 'Ηρακλείου', 'irakliou'],
   ]) {
     const [first, ...rest] = forms.map((form) => ids(form).sort());

@@ -9,6 +9,8 @@ import { stationMark } from './station-mark';
 
 /** Smaller tiles leave the meander out, where it would blur. */
 const MEANDER_FROM = 72;
+/** Some logos are a site's tiny icon, and the tile looks better than one blown up further. */
+const MAX_ENLARGEMENT = 2;
 
 interface Props {
   station: Pick<Station, 'id' | 'name' | 'logoUrl'>;
@@ -66,7 +68,11 @@ export const StationEmblem = memo(function StationEmblem({ station, size }: Prop
             recyclingKey={station.id}
             contentFit="contain"
             accessibilityLabel=""
-            onLoad={() => setLoadedLogo(station.logoUrl)}
+            onLoad={({ source: { width, height } }) => {
+              // A drawing may have no size of its own.
+              const side = Math.max(width, height) || Infinity;
+              if (side * MAX_ENLARGEMENT >= size) setLoadedLogo(station.logoUrl);
+            }}
             style={styles.image}
           />
         </View>
