@@ -17,7 +17,7 @@ const favouritesOf = ({ favourites }) =>
 async function restart(app) {
   app?.quit();
   const restarted = await startServices();
-  await restarted.catalogue.refreshIfStale();
+  await eventually(() => expect(restarted.queries.isFetching()).toBe(0));
   await eventually(() => expect(restarted.favourites.store.getState().status).not.toBe('loading'));
   return restarted;
 }

@@ -1,12 +1,19 @@
 import { stationSchema, type Station } from '@greek-radio/domain/models/station';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  replaceEqualDeep,
+  type QueryClient,
+  type QueryObserverResult,
+} from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { Backend } from '@/core/platform/network/backend';
-import { isFresh, type DeviceCache } from '@/core/platform/storage/device-cache';
+import { freshSpan } from '@/core/platform/network/query-client';
+import type { DeviceCache } from '@/core/platform/storage/device-cache';
 import type { KeyValueStore } from '@/core/platform/storage/key-value';
 import { isStoredStation } from './stored-station';
 
-const CACHE_KEY = 'stations';
+/** The query's key, and its name on the device. */
+const STATIONS = 'stations';
 const TOP_KEY = 'topStations';
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 /** What Home shows when the catalogue ranks nothing. */
@@ -24,10 +31,11 @@ interface CatalogueState {
 interface Sources {
   backend: Backend;
   launchValues: KeyValueStore;
+  queries: QueryClient;
   savedAnswers: DeviceCache;
 }
 
-/** The curated Greek and Cypriot stations. */
+/** The curated Greek and Cypriot stations: one query, in a store that services can read too. */
 export class Catalogue {
   readonly store = createStore<CatalogueState>(() => ({
     status: 'loading',
@@ -35,69 +43,68 @@ export class Catalogue {
     byId: new Map(),
     top: [],
   }));
-  private savedAt = 0;
-  private refreshing?: Promise<boolean>;
-  private readonly cacheShown: Promise<void>;
+  private readonly query: QueryObserver<Station[]>;
+  private readonly restored: Promise<void>;
 
   constructor(private readonly sources: Sources) {
     // A copy of Home's stations is read at once, so that the first frame need not wait for SQLite.
     const top = sources.launchValues.read(TOP_KEY);
     if (areStoredStations(top)) this.store.setState({ top });
-    this.cacheShown = sources.savedAnswers.read(CACHE_KEY, storedStations).then((cached) => {
-      if (cached) this.show(cached.value, cached.savedAt);
+    this.query = new QueryObserver<Station[]>(sources.queries, {
+      queryKey: [STATIONS],
+      queryFn: () => this.download(),
+      staleTime: ({ state }) => freshSpan(state.dataUpdatedAt, MAX_AGE_MS),
+      gcTime: Infinity,
+      enabled: false,
     });
+    this.restored = this.restore();
   }
 
-  /** Refreshes a stale list now, on focus and on reconnection. Returns what stops that. */
+  /** Follows the query. Returns what stops that. */
   keepFresh(): () => void {
-    const freshen = (isBack: boolean): void => void (isBack && this.refreshIfStale());
-    const stops = [focusManager.subscribe(freshen), onlineManager.subscribe(freshen)];
-    freshen(true);
-    return () => stops.forEach((stop) => stop());
-  }
-
-  async refreshIfStale(): Promise<void> {
-    await this.cacheShown;
-    if (!isFresh(this.savedAt, MAX_AGE_MS)) await this.refresh();
+    return this.query.subscribe((result) => this.show(result));
   }
 
   /** Resolves with whether the backend gave a usable list. If not, the last one stays. */
-  refresh(): Promise<boolean> {
-    return (this.refreshing ??= this.download().finally(() => (this.refreshing = undefined)));
+  async refresh(): Promise<boolean> {
+    await this.restored;
+    return (await this.query.refetch({ cancelRefetch: false })).isSuccess;
   }
 
-  private async download(): Promise<boolean> {
-    await this.cacheShown;
-    const hasList = this.store.getState().status === 'ready';
-    if (!hasList) this.store.setState({ status: 'loading' });
-    try {
-      const { data } = await this.sources.backend.get('/stations', {
-        headers: { 'Cache-Control': 'no-cache' },
-      });
-      const stations = stationSchema.array().min(1).parse(data);
-      this.show(stations, Date.now());
-      this.sources.launchValues.write(TOP_KEY, this.store.getState().top);
-      await this.sources.savedAnswers.write(CACHE_KEY, stations);
-      return true;
-    } catch {
-      if (!hasList) this.store.setState({ status: 'failed' });
-      return false;
-    }
+  /** The backend is asked only once it is known how old the device's list is. */
+  private async restore(): Promise<void> {
+    const { queries, savedAnswers } = this.sources;
+    const saved = await savedAnswers.read(STATIONS, storedStations);
+    if (saved) queries.setQueryData([STATIONS], saved.value, { updatedAt: saved.savedAt });
+    this.query.setOptions({ ...this.query.options, enabled: true });
   }
 
-  private show(stations: Station[], savedAt: number): void {
-    this.savedAt = savedAt;
-    const ranked = stations.filter(({ rank }) => rank).sort((a, b) => a.rank! - b.rank!);
-    const top = ranked.length > 0 ? ranked : stations.slice(0, UNRANKED_TOP_COUNT);
-    const shown = this.store.getState().top;
+  private async download(): Promise<Station[]> {
+    const { backend, launchValues, savedAnswers } = this.sources;
+    const { data } = await backend.get('/stations', { headers: { 'Cache-Control': 'no-cache' } });
+    const stations = stationSchema.array().min(1).parse(data);
+    launchValues.write(TOP_KEY, topOf(stations));
+    void savedAnswers.write(STATIONS, stations);
+    return stations;
+  }
+
+  private show({ data: stations, isError }: QueryObserverResult<Station[]>): void {
+    const shown = this.store.getState();
+    if (!stations) return this.store.setState({ status: isError ? 'failed' : 'loading' });
+    if (stations === shown.stations) return;
     this.store.setState({
       status: 'ready',
       stations,
       byId: new Map(stations.map((station) => [station.id, station])),
       // An equal list would redraw every tile, just as the listener taps one.
-      top: JSON.stringify(top) === JSON.stringify(shown) ? shown : top,
+      top: replaceEqualDeep(shown.top, topOf(stations)),
     });
   }
+}
+
+function topOf(stations: Station[]): Station[] {
+  const ranked = stations.filter(({ rank }) => rank).sort((a, b) => a.rank! - b.rank!);
+  return ranked.length > 0 ? ranked : stations.slice(0, UNRANKED_TOP_COUNT);
 }
 
 function areStoredStations(value: unknown): value is Station[] {

@@ -3,14 +3,17 @@ import {
   type StationOnAir,
   type Track,
 } from '@greek-radio/domain/models/now-playing';
-import type { Station } from '@greek-radio/domain/models/station';
 import { MAX_STATION_IDS } from '@greek-radio/domain/request-limits';
-import { createStore } from 'zustand';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Backend } from '@/core/platform/network/backend';
+import { freshSpan } from '@/core/platform/network/query-client';
 import type { Traffic } from '@/core/platform/network/traffic';
-import { isFresh } from '@/core/platform/storage/device-cache';
 
 const MAX_AGE_MS = 2 * 60 * 1000;
+const ASK_AGAIN_MS = 10_000;
+const ASK_AGAIN_WHILE_SWEEPING_MS = 2000;
+/** So that a scroll costs a request a second at most. */
+const GATHER_MS = 1000;
 
 interface SongSearch {
   stations: StationOnAir[];
@@ -18,36 +21,58 @@ interface SongSearch {
   isSweeping: boolean;
 }
 
-/** What the backend has heard on stations that the listener is not tuned to. */
+interface Batch {
+  ids: Set<string>;
+  answer: Promise<StationOnAir[]>;
+}
+
+/** The queries about what the backend has heard on stations that the listener is not tuned to. */
 export class OnAir {
-  /** The last known track, by station id. */
-  readonly store = createStore<Record<string, Track | undefined>>(() => ({}));
-  private readonly askedAt = new Map<string, number>();
+  private gathering?: Batch;
 
   constructor(private readonly sources: { backend: Backend; traffic: Traffic }) {}
 
-  /** Asks about the curated stations among these that were not asked about in 2 minutes. */
-  async freshen(stations: readonly Station[]): Promise<void> {
-    const ids = stations
-      .filter(({ source }) => source === 'curated')
-      .map(({ id }) => id)
-      .filter((id) => !isFresh(this.askedAt.get(id) ?? 0, MAX_AGE_MS))
-      .slice(0, MAX_STATION_IDS);
-    if (ids.length === 0) return;
-    for (const id of ids) this.askedAt.set(id, Date.now());
-    try {
-      const { stations: answered } = await this.ask({ ids: ids.join(',') });
-      this.store.setState(Object.fromEntries(answered.map((one) => [one.id, one.nowPlaying])));
-    } catch {
-      // The rows go back to genre and town, since these songs are probably over.
-      this.store.setState(Object.fromEntries(ids.map((id) => [id, undefined])));
-      for (const id of ids) this.askedAt.delete(id);
-    }
+  /** A curated station's track. Stations that are asked about together share a request. */
+  track(stationId: string): UseQueryOptions<Track | null> {
+    return {
+      queryKey: ['on-air', stationId],
+      queryFn: async ({ signal }) => {
+        const stations = await this.askWithOthers(stationId, signal);
+        return stations.find(({ id }) => id === stationId)?.nowPlaying ?? null;
+      },
+      staleTime: ({ state }) => freshSpan(state.dataUpdatedAt, MAX_AGE_MS),
+      refetchInterval: ({ state }) =>
+        Math.max(state.dataUpdatedAt + MAX_AGE_MS - Date.now(), ASK_AGAIN_MS),
+      gcTime: MAX_AGE_MS,
+      networkMode: 'online',
+    };
   }
 
   /** The stations whose current title matches, best first. */
-  findSong(query: string, signal: AbortSignal): Promise<SongSearch> {
-    return this.ask({ playing: query }, signal);
+  stationsPlaying(song: string): UseQueryOptions<SongSearch> {
+    return {
+      queryKey: ['playing', song],
+      queryFn: ({ signal }) => this.ask({ playing: song }, signal),
+      refetchInterval: ({ state }) =>
+        !state.error && state.data?.isSweeping ? ASK_AGAIN_WHILE_SWEEPING_MS : ASK_AGAIN_MS,
+      // Songs end, so an answer is not kept for a later search.
+      gcTime: 0,
+    };
+  }
+
+  private askWithOthers(stationId: string, signal: AbortSignal): Promise<StationOnAir[]> {
+    if (!this.gathering || this.gathering.ids.size === MAX_STATION_IDS) {
+      const ids = new Set<string>();
+      const answer = new Promise((resolve) => setTimeout(resolve, GATHER_MS)).then(async () => {
+        if (this.gathering?.ids === ids) this.gathering = undefined;
+        return ids.size > 0 ? (await this.ask({ ids: [...ids].join(',') })).stations : [];
+      });
+      this.gathering = { ids, answer };
+    }
+    const { ids, answer } = this.gathering;
+    ids.add(stationId);
+    signal.addEventListener('abort', () => ids.delete(stationId));
+    return answer;
   }
 
   private async ask(params: Record<string, string>, signal?: AbortSignal): Promise<SongSearch> {

@@ -11,9 +11,8 @@ import { EmptyState, LoadingState } from '@/views/controls/empty-state';
 import { NoticeStrip } from '@/views/controls/notice-strip';
 import { StationListView, TAPS_PASS_KEYBOARD } from '@/views/stations/station-list-view';
 import { VideoRow } from '@/views/videos/video-row';
-import type { Segment } from './segments';
 import { SongRow } from './song-row';
-import type { Search } from './use-search';
+import type { Search, Segment } from './use-search';
 
 interface Props {
   search: Search;
@@ -65,11 +64,11 @@ function NoResults({ search, segment }: Props): ReactNode {
   const text = useText(searchText);
   const common = useText(commonText);
   const online = useStore(useServices().network.store, (state) => state.online);
-  const { items, retry } = search[segment];
+  const { items, hasFailed } = search[segment];
 
-  if (retry) {
+  if (hasFailed) {
     const reason = online ? text.failed : text.needsConnection;
-    const action = { label: common.retry, run: retry };
+    const action = { label: common.retry, run: search.retry };
     return <EmptyState glyph={offlineIcon} text={reason} action={action} />;
   }
   if (!items) return <LoadingState />;

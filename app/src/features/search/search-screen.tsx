@@ -8,25 +8,21 @@ import { EmptyState } from '@/views/controls/empty-state';
 import { OfflineStrip } from '@/views/frame/offline-strip';
 import { Screen } from '@/views/frame/screen';
 import { SearchField } from '@/views/controls/search-field';
+import { Segments } from '@/views/controls/segments';
 import { TAPS_PASS_KEYBOARD } from '@/views/stations/station-list-view';
 import { SearchResults } from './search-results';
-import { SEGMENTS, Segments, type Segment } from './segments';
-import { useSearch } from './use-search';
+import { SEGMENTS, useSearch, type Segment } from './use-search';
+import { useSegment } from './use-segment';
 
 export function SearchScreen(): ReactNode {
   const common = useText(commonText);
   const text = useText(searchText);
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
-  const [chosen, setChosen] = useState<Segment>();
-  // Until the listener chooses, a segment that found nothing gives way to the next.
-  const segment =
-    chosen ??
-    SEGMENTS.find((one) => search[one].items?.length !== 0) ??
-    (search.isSweeping ? 'playing' : 'stations');
+  const [segment, choose] = useSegment(search);
   const type = (value: string): void => {
     setTyped(value);
-    if (value === '') setChosen(undefined);
+    if (value === '') choose(undefined);
   };
 
   return (
@@ -35,7 +31,13 @@ export function SearchScreen(): ReactNode {
       <SearchField label={text.field} value={typed} onChange={type} />
       {search.query ? (
         <>
-          <Segments search={search} chosen={segment} onChoose={setChosen} />
+          <Segments<Segment>
+            choices={SEGMENTS}
+            names={text.segments}
+            countOf={(one) => search[one].items?.length}
+            chosen={segment}
+            onChoose={choose}
+          />
           <SearchResults search={search} segment={segment} />
         </>
       ) : (

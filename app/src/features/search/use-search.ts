@@ -1,6 +1,7 @@
 import type { StationOnAir } from '@greek-radio/domain/models/now-playing';
 import type { Station } from '@greek-radio/domain/models/station';
 import type { VideoResult } from '@greek-radio/domain/models/video';
+import { MAX_SONG_SEARCH_LENGTH } from '@greek-radio/domain/request-limits';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
@@ -10,13 +11,16 @@ import { useStationIndex } from './use-station-index';
 
 const MIN_CHARACTERS = 2;
 const DEBOUNCE_MS = 300;
-const REFRESH_MS = 10_000;
-const REFRESH_WHILE_SWEEPING_MS = 2000;
+/** What is left of an emoji that was cut through, which no address can hold. */
+const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
-/** One segment's results. With no `items` it is loading, or has failed if it offers a `retry`. */
-export interface Outcome<Item> {
+export const SEGMENTS = ['stations', 'playing', 'videos'] as const;
+export type Segment = (typeof SEGMENTS)[number];
+
+/** One segment's results. With no `items` it is loading, unless it has failed. */
+interface Outcome<Item> {
   items?: readonly Item[];
-  retry?(): void;
+  hasFailed?: boolean;
 }
 
 export interface Search {
@@ -26,11 +30,13 @@ export interface Search {
   playing: Outcome<StationOnAir>;
   videos: Outcome<VideoResult>;
   isSweeping: boolean;
+  /** Asks again for all that failed, in whichever segment. */
+  retry(): void;
 }
 
 /** Answers are kept by their query, so a late one never replaces a newer one. */
 export function useSearch(typed: string): Search {
-  const { catalogue, network, onAir, videos } = useServices();
+  const { catalogue, network, onAir, queries, videos } = useServices();
   const query = useSettledQuery(typed);
   const online = useStore(network.store, (state) => state.online);
   const isOpen = useIsFocused() && query !== '';
@@ -38,19 +44,11 @@ export function useSearch(typed: string): Search {
   const index = useStationIndex();
   const catalogueStatus = useStore(catalogue.store, (state) => state.status);
   const stations = useMemo((): Outcome<Station> => {
-    if (catalogueStatus === 'failed') return { retry: () => void catalogue.refresh() };
+    if (catalogueStatus === 'failed') return { hasFailed: true };
     return { items: catalogueStatus === 'ready' ? index?.search(query) : undefined };
-  }, [catalogue, catalogueStatus, index, query]);
+  }, [catalogueStatus, index, query]);
 
-  const song = useQuery({
-    queryKey: ['playing', query],
-    queryFn: ({ signal }) => onAir.findSong(query, signal),
-    enabled: isOpen && online,
-    refetchInterval: ({ state }) =>
-      !state.error && state.data?.isSweeping ? REFRESH_WHILE_SWEEPING_MS : REFRESH_MS,
-    // Songs end, so an answer is not kept for a later search.
-    gcTime: 0,
-  });
+  const song = useQuery({ ...onAir.stationsPlaying(query), enabled: isOpen && online });
   // The repository has its own cache, which also answers offline.
   const found = useQuery({
     queryKey: ['video-search', query, online],
@@ -62,19 +60,24 @@ export function useSearch(typed: string): Search {
   return {
     query,
     stations,
-    playing: online ? outcomeOf(song, song.data?.stations) : { retry: () => void song.refetch() },
+    playing: online ? outcomeOf(song, song.data?.stations) : { hasFailed: true },
     videos: outcomeOf(found, found.data),
     isSweeping: online && song.isSuccess && song.data.isSweeping,
+    retry: () =>
+      void queries.refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.status === 'error',
+      }),
   };
 }
 
 function outcomeOf<Item>(request: UseQueryResult, items?: readonly Item[]): Outcome<Item> {
-  if (!request.isError) return { items };
-  return request.isFetching ? {} : { retry: () => void request.refetch() };
+  return request.isError ? { hasFailed: !request.isFetching } : { items };
 }
 
 function useSettledQuery(typed: string): string {
-  const wanted = typed.trim().length >= MIN_CHARACTERS ? typed.trim() : '';
+  const text = typed.trim().slice(0, MAX_SONG_SEARCH_LENGTH).replace(HALF_A_CHARACTER, '');
+  const wanted = text.length >= MIN_CHARACTERS ? text : '';
   const [settled, setSettled] = useState('');
   useEffect(() => {
     const timer = setTimeout(() => setSettled(wanted), wanted ? DEBOUNCE_MS : 0);

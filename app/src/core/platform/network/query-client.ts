@@ -22,3 +22,8 @@ export function createQueryClient(network: Network): QueryClient {
     defaultOptions: { queries: { networkMode: 'always', refetchOnReconnect: true, retry: false } },
   });
 }
+
+/** A `staleTime`. React Query alone would trust an answer from before the clock was put back. */
+export function freshSpan(answeredAt: number, maxAgeMs: number): number {
+  return answeredAt <= Date.now() ? maxAgeMs : -Infinity;
+}
