@@ -69,7 +69,10 @@ test('rows show what is on air, and are asked about once', async ({ page, startS
   expect(asked).toEqual(['alpha', 'beta', 'gamma', 'delta', 'web']);
 });
 
-test('World loads on first use, and pages a genre 50 at a time', async ({ page, startStack }) => {
+test('World loads on first use, pages a genre by 50, and keeps its place', async ({
+  page,
+  startStack,
+}) => {
   const stack = await startStack({ stations: STATIONS });
   const downloads: string[] = [];
   page.on('request', (request) => downloads.push(request.url()));
@@ -88,6 +91,14 @@ test('World loads on first use, and pages a genre 50 at a time', async ({ page, 
   }
   await expect(page.getByText('104 of 104 stations')).toBeVisible();
   await expect(button(page, 'Show more')).toBeHidden();
+
+  await page.getByText('104 of 104 stations').scrollIntoViewIfNeeded();
+  // A row counts as the listener's place once it has rested in view.
+  await page.waitForTimeout(600);
+  await page.getByRole('tab', { name: 'Greece' }).click();
+  await expect(row(page, 'Alpha')).toBeVisible();
+  await page.getByRole('tab', { name: 'World' }).click();
+  await expect(row(page, 'Jazz901 Swing & Blues')).toBeInViewport();
   await button(page, 'Back to genres').click();
   await expect(button(page, 'Classical')).toBeVisible();
 });

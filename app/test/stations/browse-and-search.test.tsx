@@ -7,7 +7,8 @@ import { startServers } from '../support/servers';
 
 const STATIONS = {
   a: { title: 'Artist A - Song B', station: { name: 'Alpha', genres: ['news'], city: 'Athens' } },
-  b: { title: 'Νίκος Βέρτης - Φύγε', station: { name: 'Beta', genres: ['music'] } },
+  b: { title: 'Νίκος Βέρτης - Φύγε', station: { name: 'Beta', genres: ['music', 'rock'] } },
+  d: { station: { name: 'Delta', genres: ['laika'] } },
   c: { station: { name: 'Gamma', genres: ['news'] } },
 };
 
@@ -30,12 +31,42 @@ test('Browse plays a filtered station, and Next follows the filter', async () =>
   await eventually(() => expect(audioSystem.sounding).toEqual([standins.c.url]));
 });
 
-test('a world genre opens on its first 50 stations', async () => {
+test('Browse offers the styles that its stations have, and Music holds them all', async () => {
+  await startServers({ stations: STATIONS });
+  await launchApp('/browse');
+  await press('button', 'Genre: All genres');
+  await shown('radio', 'Rock');
+  expect(screen.queryByRole('radio', { name: 'Rebetiko' })).toBeNull();
+  await press('radio', 'Laika');
+  await eventually(() => expect(screen.queryByText('Beta')).toBeNull());
+  await shown('button', /^Delta,/);
+
+  await press('button', 'Genre: Laika');
+  await press('radio', 'Music');
+  await shown('button', /^Beta,/);
+  await shown('button', /^Delta,/);
+});
+
+test("a world row names its station's country", async () => {
+  await startServers({ stations: STATIONS });
+  await launchApp('/search');
+  await search('france info');
+  await shown('button', 'France Info, News · France');
+});
+
+test('a world genre opens on 50 stations, and keeps its page over a look at Greece', async () => {
   await startServers({ stations: STATIONS });
   await launchApp('/browse');
   await press('tab', 'World');
   await press('button', 'Jazz');
   await eventually(() => screen.getByText('50 of 104 stations'));
+  await press('button', 'Show more');
+  await eventually(() => screen.getByText('100 of 104 stations'));
+
+  await press('tab', 'Greece');
+  await shown('button', /^Alpha,/);
+  await press('tab', 'World');
+  await eventually(() => screen.getByText('100 of 104 stations'));
 });
 
 test('Search finds a song on air in Greeklish, and a town in Greek while offline', async () => {

@@ -12,8 +12,7 @@ export const WORLD_GENRES: readonly Genre[] = worldGenres.map(({ id, labelEn, la
   also,
 }));
 
-/** The styles of Greek music, in the order that Browse offers them. */
-export const GREEK_STYLES: readonly Genre[] = [
+const GREEK_STYLES: readonly Genre[] = [
   { id: 'laika', en: 'Laika', el: 'Λαϊκά' },
   { id: 'entechna', en: 'Entechna', el: 'Έντεχνα' },
   { id: 'rebetiko', en: 'Rebetiko', el: 'Ρεμπέτικα' },
@@ -31,3 +30,10 @@ const CATALOGUE_GENRES: Genre[] = [
 ];
 
 export const GENRES: readonly Genre[] = [...WORLD_GENRES, ...GREEK_STYLES, ...CATALOGUE_GENRES];
+
+const NOT_STYLES = ['music', 'news', 'sports', 'talk', 'religious'];
+
+/** The ids of the styles of music, the Greek ones first. */
+export const MUSIC_STYLES: readonly string[] = [...new Set([...GREEK_STYLES, ...GENRES])]
+  .map(({ id }) => id)
+  .filter((id) => !NOT_STYLES.includes(id));

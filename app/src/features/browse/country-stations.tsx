@@ -8,30 +8,36 @@ import { useLanguage, useText } from '@/locales/use-text';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { CataloguePlaceholder } from '@/views/stations/catalogue-placeholder';
 import { EmptyState } from '@/views/controls/empty-state';
-import { StationListView } from '@/views/stations/station-list-view';
+import { StationListView, type RowsInView } from '@/views/stations/station-list-view';
 import { FilterMenu } from './filter-menu';
 import {
+  MAIN_GENRES,
   narrowStations,
-  FILTER_GENRES,
   NO_FILTERS,
   NO_REGION,
   regionsOf,
   stationsOf,
+  stylesOf,
   type Filters,
 } from './station-filters';
 
-interface Props {
-  country: 'GR' | 'CY';
+export interface CountryView {
   filters: Filters;
+  rowsInView: RowsInView;
+}
+
+interface Props extends CountryView {
+  country: 'GR' | 'CY';
   onFilter(filters: Filters): void;
 }
 
-export function CountryStations({ country, filters, onFilter }: Props): ReactNode {
+export function CountryStations({ country, filters, rowsInView, onFilter }: Props): ReactNode {
   const { catalogue } = useServices();
   const text = useText(browseText);
   const language = useLanguage();
   const { status, stations: curated } = useStore(catalogue.store);
   const stations = useMemo(() => stationsOf(country, curated), [country, curated]);
+  const musicStyles = useMemo(() => stylesOf(stations), [stations]);
   const regions = useMemo(() => regionsOf(stations, language), [stations, language]);
   const list = useMemo(
     () => ({
@@ -50,7 +56,8 @@ export function CountryStations({ country, filters, onFilter }: Props): ReactNod
         <FilterMenu
           title={text.genre}
           allLabel={text.allGenres}
-          choices={FILTER_GENRES}
+          choices={MAIN_GENRES}
+          kindsOfLast={musicStyles}
           labelOf={(genre) => genreName(genre, language)}
           chosen={filters.genre}
           onChoose={(genre) => onFilter({ ...filters, genre })}
@@ -68,6 +75,7 @@ export function CountryStations({ country, filters, onFilter }: Props): ReactNod
       </View>
       <StationListView
         list={list}
+        rowsInView={rowsInView}
         ListEmptyComponent={<EmptyState text={text.nothingFits} action={clear} />}
       />
     </>

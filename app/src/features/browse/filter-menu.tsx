@@ -15,6 +15,8 @@ interface Props {
   /** Names the choice that turns the filter off. */
   allLabel: string;
   choices: readonly string[];
+  /** Narrower kinds of the last choice, which are listed under it. */
+  kindsOfLast?: readonly string[];
   labelOf(choice: string): string;
   chosen: string | undefined;
   onChoose(choice: string | undefined): void;
@@ -22,12 +24,12 @@ interface Props {
 
 /** A chip that shows a filter's value, and opens its choices in a sheet. */
 export function FilterMenu(props: Props): ReactNode {
-  const { title, allLabel, choices, labelOf, chosen, onChoose } = props;
+  const { title, allLabel, choices, kindsOfLast = [], labelOf, chosen, onChoose } = props;
   const { colors } = useAppTheme();
   const [isOpen, setOpen] = useState(false);
   const names = Object.fromEntries([
     [ALL, allLabel] as const,
-    ...choices.map((id) => [id, labelOf(id)] as const),
+    ...[...choices, ...kindsOfLast].map((id) => [id, labelOf(id)] as const),
   ]);
   const label = chosen === undefined ? allLabel : labelOf(chosen);
   const chipColours =
@@ -36,7 +38,7 @@ export function FilterMenu(props: Props): ReactNode {
       : { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer };
   const choose = (choice: string): void => {
     setOpen(false);
-    onChoose(choice === ALL ? undefined : choice);
+    if (choice !== (chosen ?? ALL)) onChoose(choice === ALL ? undefined : choice);
   };
 
   return (
@@ -65,6 +67,17 @@ export function FilterMenu(props: Props): ReactNode {
               chosen={chosen ?? ALL}
               onChoose={choose}
             />
+            {kindsOfLast.length > 0 && (
+              <View style={styles.kinds}>
+                <RadioGroup
+                  label={labelOf(choices.at(-1) ?? ALL)}
+                  choices={kindsOfLast}
+                  names={names}
+                  chosen={chosen}
+                  onChoose={choose}
+                />
+              </View>
+            )}
           </View>
         </Sheet>
       )}
@@ -79,11 +92,13 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 12,
+    paddingLeft: 10,
     paddingRight: 4,
     borderWidth: 1,
     borderRadius: 8,
   },
-  chipLabel: { flexShrink: 1 },
+  // A Greek capital's accent hangs to its left, where it would be cut off.
+  chipLabel: { flexShrink: 1, paddingLeft: 2 },
   choices: { paddingHorizontal: 20 },
+  kinds: { paddingLeft: 40 },
 });

@@ -2,7 +2,7 @@ import type { Genre } from '@greek-radio/domain/names/genres';
 import backIcon from '@iconify-icons/ic/round-arrow-back';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { worldStationsQuery } from '@/core/stations/world-stations';
@@ -14,24 +14,40 @@ import { useAppTheme } from '@/theme/theme';
 import { EmptyState, LoadingState } from '@/views/controls/empty-state';
 import { IconButton } from '@/views/controls/icon-button';
 import { PillButton } from '@/views/controls/pill-button';
-import { StationListView } from '@/views/stations/station-list-view';
+import {
+  createRowsInView,
+  StationListView,
+  type RowsInView,
+} from '@/views/stations/station-list-view';
 import { useBackButton } from '@/views/controls/use-back-button';
 
 const PAGE_SIZE = 50;
 
-interface Props {
+export interface GenreView {
   genre: Genre;
-  onBack(): void;
+  /** How many stations the pages so far hold. */
+  count: number;
+  rowsInView: RowsInView;
+}
+
+export function firstPageOf(genre: Genre): GenreView {
+  return { genre, count: PAGE_SIZE, rowsInView: createRowsInView() };
+}
+
+interface Props {
+  view: GenreView;
+  /** With no view, the genre is closed. */
+  onChange(view?: GenreView): void;
 }
 
 /** One genre's world stations, a page at a time. Next and previous go through all of them. */
-export function GenreStations({ genre, onBack }: Props): ReactNode {
+export function GenreStations({ view, onChange }: Props): ReactNode {
+  const { genre, count, rowsInView } = view;
   const { colors } = useAppTheme();
   const text = useText(browseText);
   const common = useText(commonText);
   const language = useLanguage();
   const { data: world, isError, refetch } = useQuery(worldStationsQuery);
-  const [count, setCount] = useState(PAGE_SIZE);
   const list = useMemo(
     () => ({
       id: `world/${genre.id}`,
@@ -40,6 +56,7 @@ export function GenreStations({ genre, onBack }: Props): ReactNode {
     [world, genre],
   );
   const shown = useMemo(() => list.stations.slice(0, count), [list, count]);
+  const onBack = useCallback(() => onChange(undefined), [onChange]);
   useBackButton(onBack, useIsFocused());
 
   const footer = (
@@ -51,7 +68,7 @@ export function GenreStations({ genre, onBack }: Props): ReactNode {
         <PillButton
           mode="tonal"
           label={text.showMore}
-          onPress={() => setCount(count + PAGE_SIZE)}
+          onPress={() => onChange({ ...view, count: count + PAGE_SIZE })}
         />
       )}
     </View>
@@ -66,7 +83,14 @@ export function GenreStations({ genre, onBack }: Props): ReactNode {
           {genre[language]}
         </Text>
       </View>
-      {world && <StationListView list={list} shown={shown} ListFooterComponent={footer} />}
+      {world && (
+        <StationListView
+          list={list}
+          shown={shown}
+          rowsInView={rowsInView}
+          ListFooterComponent={footer}
+        />
+      )}
       {!world &&
         (isError ? <EmptyState text={common.stationsFailed} action={retry} /> : <LoadingState />)}
     </>

@@ -1,5 +1,5 @@
 import type { Station } from '@greek-radio/domain/models/station';
-import { genreName, placeName } from '@greek-radio/domain/names';
+import { countryName, genreName, placeName } from '@greek-radio/domain/names';
 import type { Language } from '@greek-radio/domain/names/language';
 
 /** A station's most telling genre and its place, for when no song is known. */
@@ -8,7 +8,9 @@ export function stationSummary(station: Station, language: Language): string {
   const place = station.city ?? station.region;
   return [
     genre && genreName(genre, language),
-    place ? placeName(place, language) : station.source === 'world' && station.country,
+    place
+      ? placeName(place, language)
+      : station.source === 'world' && countryName(station.country, language),
   ]
     .filter(Boolean)
     .join(' · ');

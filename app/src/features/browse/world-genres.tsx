@@ -5,13 +5,12 @@ import talkIcon from '@iconify-icons/ic/round-forum';
 import musicIcon from '@iconify-icons/ic/round-music-note';
 import newsIcon from '@iconify-icons/ic/round-newspaper';
 import sportsIcon from '@iconify-icons/ic/round-sports-soccer';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useLanguage } from '@/locales/use-text';
 import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
 import { Icon, type Glyph } from '@/views/controls/icon';
-import { GenreStations } from './genre-stations';
 
 const SPOKEN_GENRE_ICONS: Record<string, Glyph> = {
   news: newsIcon,
@@ -20,20 +19,15 @@ const SPOKEN_GENRE_ICONS: Record<string, Glyph> = {
   religious: religiousIcon,
 };
 
-/** The world's genres, and then one genre's stations. */
-export function WorldStations(): ReactNode {
+export function WorldGenres({ onOpen }: { onOpen(genre: Genre): void }): ReactNode {
   const language = useLanguage();
-  const [opened, setOpened] = useState<Genre>();
-  const close = useCallback(() => setOpened(undefined), []);
-
-  if (opened) return <GenreStations genre={opened} onBack={close} />;
   return (
     <ScrollView contentContainerStyle={styles.genres}>
       {WORLD_GENRES.map((genre) => (
         <Pressable
           key={genre.id}
           role="button"
-          onPress={() => setOpened(genre)}
+          onPress={() => onOpen(genre)}
           style={({ pressed }) => [styles.genre, pressed && styles.pressed]}
         >
           <Icon glyph={SPOKEN_GENRE_ICONS[genre.id] ?? musicIcon} />
