@@ -36,6 +36,12 @@ test('reads a list as people and spreadsheets write it', async (t) => {
   assert.deepEqual(await load(t, text), { stations: [STATION], logged: [] });
 });
 
+test('a place with no-break or doubled spaces is the same place', async (t) => {
+  const pasted = { ...STATION, city: 'Nea  Moudania', region: 'Central\u00a0Macedonia' };
+  const { stations } = await load(t, JSON.stringify([pasted]));
+  assert.deepEqual(stations, [{ ...STATION, city: 'Nea Moudania', region: 'Central Macedonia' }]);
+});
+
 test('a bad entry is skipped and named, and the rest is kept', async (t) => {
   const bad: [unknown, RegExp][] = [
     [{ ...STATION, name: 'Again' }, /entry 2 \("7"\): an earlier entry has the same id/],

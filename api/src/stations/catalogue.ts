@@ -4,10 +4,19 @@ import { readJsonList } from '../json-list-file';
 import { COSTS_ONLY_ITS_FIELD } from '../list-entry';
 import { readPhoneNumber } from './phone-number';
 
+// With the no-break spaces of a web page, a place would not be known by its name.
+const placeSchema = z
+  .string()
+  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .pipe(stationSchema.shape.city.unwrap())
+  .optional();
+
 const listedStationSchema = stationSchema
   .extend({
     source: z.string().toLowerCase().pipe(stationSchema.shape.source).default('curated'),
     genres: stationSchema.shape.genres.default([]),
+    city: placeSchema,
+    region: placeSchema,
     producerPhone: z.string().max(200).optional(),
   })
   .transform((station, context): Station => {
