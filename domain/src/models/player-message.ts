@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 /** What the app tells the player page. */
 export type PlayerCommand =
-  | { type: 'load'; videoId: string }
+  /** `from` is the second to start at. */
+  | { type: 'load'; videoId: string; from?: number }
   | { type: 'play' }
   | { type: 'pause' }
   | { type: 'seek'; seconds: number }
@@ -22,5 +23,7 @@ export const playerStatusSchema = z.object({
   position: seconds,
   /** 0 while unknown, and for a live stream. */
   duration: seconds,
+  /** Why it has failed, for the event log. */
+  cause: z.string().optional(),
 });
 export type PlayerStatus = z.infer<typeof playerStatusSchema>;

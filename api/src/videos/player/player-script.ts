@@ -30,10 +30,13 @@ export function runPlayer({ first, likely }: PlayerStart): void {
   let frame: HTMLIFrameElement | undefined;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   let turn = 0;
+  /** Where to go once the video's length is known, since not every web view seeks before that. */
+  let startAt = 0;
 
-  function report(next = state): void {
+  function report(next = state, cause?: string): void {
     if (next !== state || next !== 'loading') clearTimeout(watchdog);
-    if (next !== state && next === 'loading') watchdog = setTimeout(fail, STALL_LIMIT_MS);
+    if (next !== state && next === 'loading')
+      watchdog = setTimeout(() => fail('no picture came'), STALL_LIMIT_MS);
     state = next;
     const status: PlayerStatus = {
       key,
@@ -42,6 +45,7 @@ export function runPlayer({ first, likely }: PlayerStart): void {
       embedded: source?.embedded ?? false,
       position: video.currentTime,
       duration: Number.isFinite(video.duration) ? video.duration : 0,
+      cause: cause?.slice(0, 200),
     };
     if (phone) phone.postMessage(JSON.stringify(status));
     else if (parent !== window) parent.postMessage(JSON.stringify(status), '*');
@@ -58,11 +62,11 @@ export function runPlayer({ first, likely }: PlayerStart): void {
     video.load();
   }
 
-  function fail(): void {
+  function fail(cause: string): void {
     // Its address may have changed since the page was loaded.
     known.delete(videoId);
     clear();
-    report('failed');
+    report('failed', cause);
   }
 
   function showEmbed({ address, title }: PlayerSource): void {
@@ -82,7 +86,7 @@ export function runPlayer({ first, likely }: PlayerStart): void {
     if (source?.embedded) showEmbed(source);
     else if (source) {
       video.play().catch((error: Error) => error.name === 'NotAllowedError' && report('paused'));
-    } else if (state === 'paused') void load(videoId);
+    } else if (state === 'paused') void load(videoId, startAt);
   }
 
   function pause(): void {
@@ -102,26 +106,36 @@ export function runPlayer({ first, likely }: PlayerStart): void {
     play();
   }
 
-  async function load(id: string): Promise<void> {
+  async function lookUp(id: string): Promise<PlayerSource> {
+    const answer = await fetch(`sources/${encodeURIComponent(id)}`);
+    if (!answer.ok) throw new Error(`HTTP ${answer.status}`);
+    return (await answer.json()) as PlayerSource;
+  }
+
+  async function load(id: string, from = 0): Promise<void> {
     clear();
     const mine = turn;
     videoId = id;
+    startAt = from;
     report('loading');
-    const found =
-      known.get(id) ??
-      (await fetch(`sources/${encodeURIComponent(id)}`)
-        .then((answer) => (answer.ok ? (answer.json() as Promise<PlayerSource>) : null))
-        .catch(() => null));
-    if (mine !== turn) return;
-    if (found) show(found);
-    else fail();
+    try {
+      const found = known.get(id) ?? (await lookUp(id));
+      if (mine === turn) show(found);
+    } catch (error) {
+      if (mine === turn) fail(`looking for its address: ${String(error)}`);
+    }
+  }
+
+  function seek(seconds: number): void {
+    if (video.readyState === video.HAVE_NOTHING) startAt = seconds;
+    else video.currentTime = seconds;
   }
 
   function obey(command: PlayerCommand): void {
-    if (command.type === 'load') void load(command.videoId);
+    if (command.type === 'load') void load(command.videoId, command.from);
     else if (command.type === 'play') play();
     else if (command.type === 'pause') pause();
-    else if (command.type === 'seek') video.currentTime = command.seconds;
+    else if (command.type === 'seek') seek(command.seconds);
     else if (command.type === 'stop') {
       clear();
       videoId = '';
@@ -137,8 +151,12 @@ export function runPlayer({ first, likely }: PlayerStart): void {
   on('ended', () => report('ended'));
   on('seeked', () => report(state === 'ended' && !video.ended ? 'paused' : state));
   on('timeupdate', () => report());
-  on('durationchange', () => report());
-  on('error', fail);
+  on('durationchange', () => {
+    if (startAt > 0) video.currentTime = startAt;
+    startAt = 0;
+    report();
+  });
+  on('error', () => fail(`media error ${video.error?.code} ${video.error?.message}`));
 
   // On a phone the page is its own parent. Either way, an embedded page gives no orders.
   addEventListener('message', (event) => {

@@ -1,42 +1,61 @@
 import type { PlayerStatus } from '@greek-radio/domain/models/player-message';
 import type { VideoResult } from '@greek-radio/domain/models/video';
 import { createStore } from 'zustand';
+import { logFailure } from '@/core/platform/event-log';
 import { PageLink } from './page-link';
+import { neighbour, shuffled, type VideoQueue } from './video-queue';
+import { VideoRecovery } from './video-recovery';
 
-/** This many failures in a row point to the connection, which skipping will not mend. */
+/** This many broken videos in a row point to their host, which skipping will not mend. */
 const MAX_SKIPS_IN_A_ROW = 5;
+/** A video that has played this far from where it was loaded has got over its failure. */
+const RECOVERED_AFTER_SECONDS = 2;
 
-interface VideoState extends Omit<PlayerStatus, 'key' | 'videoId'> {
+interface VideoState extends Pick<PlayerStatus, 'embedded' | 'position' | 'duration'> {
+  /** `waiting` is for the connection. */
+  state: PlayerStatus['state'] | 'waiting';
+  /** Whether the page shows a frame of this video. */
+  hasPicture: boolean;
   /** Absent while the player is closed. */
   video?: VideoResult;
-  /** What next and previous follow. */
-  queue: readonly VideoResult[];
+  queue: VideoQueue;
   page?: PageLink;
 }
 
 interface SessionPorts {
-  /** Silences whatever else is sounding. */
-  takeSound(): void;
+  /** Silences whatever else is sounding, and then calls `start`, unless the viewer declines. */
+  withSound(start: () => void): void;
+  /** Rejects unless the backend gives a proper answer. */
+  checkConnection(): Promise<unknown>;
   onSkipped(video: VideoResult): void;
 }
 
-const AT_START = { embedded: false, position: 0, duration: 0 };
+const AT_START = { embedded: false, position: 0, duration: 0, hasPicture: false };
 
 export const isRunning = ({ state }: VideoState): boolean =>
-  state === 'loading' || state === 'playing';
-
-/** A video that is not in the queue leads to the queue's first. */
-export function neighbour({ video, queue }: VideoState, step: 1 | -1): VideoResult | undefined {
-  return queue[queue.findIndex(({ videoId }) => videoId === video?.videoId) + step];
-}
+  state === 'loading' || state === 'playing' || state === 'waiting';
 
 /** The video player's rules. The page only plays what it is told to. */
 export class VideoSession {
-  readonly store = createStore<VideoState>(() => ({ ...AT_START, state: 'idle', queue: [] }));
+  readonly store = createStore<VideoState>(() => ({
+    ...AT_START,
+    state: 'idle',
+    queue: { list: 'videos', videos: [] },
+  }));
   /** What the viewer last asked for. The page's reports lag behind it. */
   private wantsSound = false;
-  private skipsFailures = false;
+  /** The position that the page was given with the video. Absent while it doesn't hold it. */
+  private loadedFrom?: number;
+  /** The way past a broken video. One that the viewer chose is not skipped. */
+  private skipStep?: 1 | -1;
   private skipsInARow = 0;
+  private readonly recovery = new VideoRecovery({
+    checkConnection: () => this.ports.checkConnection(),
+    reload: () => this.load(),
+    onWaiting: () => this.store.setState({ state: 'waiting' }),
+    onWaitedTooLong: () => this.store.setState({ state: 'failed' }),
+    onBroken: () => this.skip(),
+  });
 
   constructor(private readonly ports: SessionPorts) {}
 
@@ -45,114 +64,163 @@ export class VideoSession {
     if (!this.now.page) this.openPage();
   }
 
-  play(video: VideoResult, queue: readonly VideoResult[]): void {
-    this.skipsFailures = false;
-    this.follow(queue);
+  /** Gives up a page that shows nothing. */
+  coolDown(): void {
+    if (this.now.video) return;
+    this.now.page?.end();
+    this.store.setState({ page: undefined });
+  }
+
+  /** The video that is open already goes on from where it is. */
+  play(video: VideoResult, queue: VideoQueue): void {
+    if (video.videoId === this.now.video?.videoId) return this.resume();
+    this.store.setState({ queue });
     this.start(video);
   }
 
-  /** Plays a list from its top, skipping the videos that fail. */
-  playAll(queue: readonly VideoResult[]): void {
-    this.skipsFailures = true;
-    this.skipsInARow = 0;
-    this.follow(queue);
-    this.start(queue[0]);
+  playAll(queue: VideoQueue): void {
+    this.store.setState({ queue });
+    this.start(queue.videos[0], 1);
   }
 
-  follow(queue: readonly VideoResult[]): void {
-    this.store.setState({ queue });
+  /** Takes a list's present videos as the queue. A shuffled one stays shuffled. */
+  follow(queue: VideoQueue): void {
+    const { isShuffled, videos } = this.now.queue;
+    this.store.setState({ queue: isShuffled ? shuffled(queue, videos) : queue });
   }
 
   next(): void {
-    this.start(neighbour(this.now, 1));
+    this.start(neighbour(this.now, 1), 1);
   }
 
   previous(): void {
-    this.start(neighbour(this.now, -1));
+    this.start(neighbour(this.now, -1), -1);
   }
 
   pause(): void {
     this.wantsSound = false;
+    this.recovery.reset();
     if (!isRunning(this.now)) return;
     this.now.page?.send({ type: 'pause' });
     this.store.setState({ state: 'paused' });
   }
 
-  /** Goes on after a pause, and starts again after the end or a failure. */
+  /** Goes on after a pause or a failure, and starts again after the end. */
   resume(): void {
-    const { state, page, video } = this.now;
-    if (state !== 'paused' || !page) return this.start(video);
-    this.takeSound();
-    page.send({ type: 'play' });
-    this.store.setState({ state: 'loading' });
+    if (this.now.state === 'playing' || this.now.state === 'loading') return;
+    if (this.now.state === 'ended') return this.start(this.now.video);
+    this.withSound(() => {
+      if (this.loadedFrom === undefined) return this.load();
+      this.now.page?.send({ type: 'play' });
+      this.store.setState({ state: 'loading' });
+    });
   }
 
-  seek(seconds: number): void {
-    const { page, duration, state } = this.now;
-    const position = Math.min(Math.max(seconds, 0), duration);
+  seek(position: number): void {
+    const { page, state } = this.now;
     page?.send({ type: 'seek', seconds: position });
     this.store.setState({ position, state: state === 'ended' ? 'paused' : state });
   }
 
-  /** A page that is ready stays, for the next tap. */
-  close(): void {
-    if (this.now.page?.isReady) this.now.page.send({ type: 'stop' });
-    else this.dropPage();
-    this.store.setState({ ...AT_START, state: 'idle', video: undefined });
+  /** The network is back. A download that began on the old one may never say that it is dead. */
+  noteOnline(): void {
+    if (this.now.state === 'waiting' || this.now.state === 'loading') this.load();
   }
 
-  dropPage(): void {
-    this.now.page?.end();
-    this.store.setState({ page: undefined });
+  /** A page that is ready stays, for the next tap. */
+  close(): void {
+    const { page } = this.now;
+    this.recovery.reset();
+    this.store.setState({ ...AT_START, state: 'idle', video: undefined });
+    if (page?.isReady) page.send({ type: 'stop' });
+    else this.coolDown();
   }
 
   private get now(): VideoState {
     return this.store.getState();
   }
 
-  private takeSound(): void {
-    this.ports.takeSound();
-    this.wantsSound = true;
+  private withSound(start: () => void): void {
+    this.ports.withSound(() => {
+      this.wantsSound = true;
+      this.recovery.reset();
+      start();
+    });
   }
 
-  private start(video: VideoResult | undefined): void {
+  private start(video: VideoResult | undefined, skipStep?: 1 | -1, skipsInARow = 0): void {
     if (!video) return;
-    const { page } = this.now;
-    this.takeSound();
-    if (page?.isReady) page.send({ type: 'load', videoId: video.videoId });
-    else this.openPage(video.videoId);
-    this.store.setState({ ...AT_START, state: 'loading', video });
+    this.withSound(() => {
+      this.skipStep = skipStep;
+      this.skipsInARow = skipsInARow;
+      this.store.setState({ ...AT_START, state: 'loading', video });
+      this.load();
+    });
   }
 
-  private openPage(videoId?: string): void {
-    this.now.page?.end();
+  private load(): void {
+    const { video, page, position, duration } = this.now;
+    if (!video) return;
+    // A live stream has no place to return to.
+    const from = duration > 0 ? position : 0;
+    this.recovery.cancel();
+    this.loadedFrom = from;
+    if (!page && from === 0) this.openPage(video.videoId);
+    else (page ?? this.openPage()).send({ type: 'load', videoId: video.videoId, from });
+    this.store.setState({ state: 'loading', hasPicture: false });
+  }
+
+  private openPage(videoId?: string): PageLink {
     const page = new PageLink(videoId, {
       onStatus: (status) => this.hear(status),
-      onLost: () => {
-        this.store.setState({ page: undefined, state: this.now.video ? 'failed' : 'idle' });
+      onLost: (cause) => {
+        this.store.setState({ page: undefined });
+        this.noteFailure(cause);
       },
     });
     this.store.setState({ page });
+    return page;
   }
 
-  private hear({ videoId, state, embedded, position, duration }: PlayerStatus): void {
-    const { video, page } = this.now;
-    if (!video || videoId !== video.videoId || state === 'idle') return;
+  private hear({ videoId, state, embedded, position, duration, cause }: PlayerStatus): void {
+    const { video, page, hasPicture } = this.now;
+    if (videoId !== video?.videoId || state === 'idle' || this.loadedFrom === undefined) return;
+    if (state === 'failed') return this.noteFailure(cause);
     // Only the app starts the sound: a headset's Play must not set it going over the radio.
     if (!this.wantsSound && (state === 'playing' || state === 'loading')) {
       return page?.send({ type: 'pause' });
     }
-    const isNews = state !== this.now.state && this.wantsSound;
-    this.store.setState({ state, embedded, position, duration });
-    if (state === 'playing') this.skipsInARow = 0;
-    if (state === 'ended' && isNews) this.next();
-    if (state === 'failed' && isNews) this.skip(video);
+    const hasJustEnded = state === 'ended' && this.now.state !== 'ended';
+    // Until the page has opened the video, it knows less of the viewer's place than we do.
+    const place = duration > 0 || state === 'playing' ? { position, duration } : {};
+    this.store.setState({
+      state,
+      embedded,
+      ...place,
+      hasPicture: hasPicture || state === 'playing',
+    });
+    if (state === 'playing' && Math.abs(position - this.loadedFrom) > RECOVERED_AFTER_SECONDS) {
+      this.recovery.reset();
+    }
+    if (hasJustEnded && this.wantsSound) this.next();
   }
 
-  private skip(failed: VideoResult): void {
-    if (!this.skipsFailures || !neighbour(this.now, 1)) return;
-    if (++this.skipsInARow > MAX_SKIPS_IN_A_ROW) return;
-    this.ports.onSkipped(failed);
-    this.next();
+  /** One that was paused is loaded again by the next Play. */
+  private noteFailure(cause: string | undefined): void {
+    logFailure('The video player', cause);
+    this.loadedFrom = undefined;
+    this.store.setState({ hasPicture: false });
+    if (this.now.state !== 'playing' && this.now.state !== 'loading') return;
+    this.store.setState({ state: 'loading' });
+    this.recovery.noteFailure();
+  }
+
+  private skip(): void {
+    const { video } = this.now;
+    const following = this.skipStep && neighbour(this.now, this.skipStep);
+    this.store.setState({ state: 'failed' });
+    if (!video || !following || this.skipsInARow >= MAX_SKIPS_IN_A_ROW) return;
+    this.ports.onSkipped(video);
+    this.start(following, this.skipStep, this.skipsInARow + 1);
   }
 }

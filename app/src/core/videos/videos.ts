@@ -1,128 +1,141 @@
 import {
   chartEntrySchema,
+  chartSongSchema,
+  songOnAirSchema,
   videoOnAirSchema,
   videoResultSchema,
   type ChartEntry,
+  type ChartSong,
+  type SongOnAir,
   type VideoOnAir,
   type VideoResult,
 } from '@greek-radio/domain/models/video';
 import { MAX_VIDEO_QUESTION_LENGTH } from '@greek-radio/domain/request-limits';
-import { z } from 'zod';
-import { createStore } from 'zustand';
+import type { QueryClient, QueryFilters, UseQueryOptions } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { Emitter } from '@/core/platform/emitter';
 import type { Backend } from '@/core/platform/network/backend';
-import { isFresh, type DeviceCache } from '@/core/platform/storage/device-cache';
+import type { DeviceCache } from '@/core/platform/storage/device-cache';
+import { keepListsOnDevice, SEARCHES, SONG_CHART, VIDEO_CHART } from './saved-lists';
 
-const CHART_KEY = 'top-greece';
-const SEARCHES_KEY = 'video-searches';
-const MAX_AGE_MS = 6 * 60 * 60 * 1000;
-const SEARCHES_KEPT = 50;
+const HOUR_MS = 60 * 60 * 1000;
+const WEEK_MS = 7 * 24 * HOUR_MS;
+const MAX_AGE_MS = 6 * HOUR_MS;
+/** Songs end, so what is on air is asked again and again, and never kept. */
+const LIVE = { refetchInterval: 15_000, gcTime: 0 };
 
-interface Search {
-  key: string;
-  at: number;
-  videos: VideoResult[];
+export const EITHER_CHART: QueryFilters = {
+  predicate: ({ queryKey: [name] }) => name === VIDEO_CHART || name === SONG_CHART,
+};
+
+/** Words to look for, a radio title whose very song is wanted, or a credit to share. */
+type Question = 'q' | 'song' | 'artist';
+
+interface Sources {
+  backend: Backend;
+  queries: QueryClient;
+  savedAnswers: DeviceCache;
 }
 
-// Functions, so that zod is not loaded at the app's start.
-const parseChart = (value: unknown): ChartEntry[] => chartEntrySchema.array().parse(value);
-const parseSearches = (value: unknown): Search[] =>
-  z
-    .object({ key: z.string(), at: z.number(), videos: videoResultSchema.array() })
-    .array()
-    .parse(value);
-
-interface ChartState {
-  /** Absent until the cache or the backend gives a list. */
-  entries?: readonly ChartEntry[];
-  savedAt: number;
-  /** How the latest download is going. When it has failed, the last list stays. */
-  download: 'none' | 'running' | 'failed';
+/** Never an empty list, which may fill at any time, nor one from before the clock was put back. */
+function freshFor<Row>(
+  maxAgeMs: (first: Row, savedAt: number) => number = () => MAX_AGE_MS,
+): UseQueryOptions<Row[]>['staleTime'] {
+  return ({ state: { data: [first] = [], dataUpdatedAt } }) =>
+    first && dataUpdatedAt <= Date.now() ? maxAgeMs(first, dataUpdatedAt) : -Infinity;
 }
 
-/** The Top 50 and video searches, each kept on the device for 6 hours, and as a fallback after. */
+/** A count that has just begun changes by the minute, so it earns its 6 hours over the week. */
+function maxAgeOfSongs({ countedSince }: ChartSong, savedAt: number): number {
+  const share = countedSince ? (savedAt - Date.parse(countedSince)) / WEEK_MS : 1;
+  return MAX_AGE_MS * Math.min(Math.max(share, 0), 1);
+}
+
+/** The queries about videos. Charts and searches stay on the device, as the fallback once stale. */
 export class Videos {
-  readonly chart = createStore<ChartState>(() => ({ savedAt: 0, download: 'none' }));
-  private cachedChartShown?: Promise<void>;
-  private refreshing?: Promise<void>;
-  private searches?: Promise<Map<string, Search>>;
+  /** Fires with each good answer, which shows that the backend can be reached. */
+  readonly answered = new Emitter();
 
-  constructor(private readonly sources: { backend: Backend; savedAnswers: DeviceCache }) {}
+  constructor(private readonly sources: Sources) {}
 
-  /** Asks the backend nothing. */
-  showCachedChart(): Promise<void> {
-    return (this.cachedChartShown ??= this.sources.savedAnswers
-      .read(CHART_KEY, parseChart)
-      .then((cached) => {
-        if (cached) this.chart.setState({ entries: cached.value, savedAt: cached.savedAt });
-      }));
+  /** Has to succeed before a chart or a search is asked for, since the device may hold it. */
+  savedLists(): UseQueryOptions<true> {
+    const { queries, savedAnswers } = this.sources;
+    return {
+      queryKey: ['saved-video-lists'],
+      queryFn: () => keepListsOnDevice(queries, savedAnswers).then(() => true),
+      staleTime: 'static',
+      gcTime: Infinity,
+    };
   }
 
-  async refreshChartIfStale(): Promise<void> {
-    await this.showCachedChart();
-    if (!isFresh(this.chart.getState().savedAt, MAX_AGE_MS)) await this.refreshChart();
+  videoChart(): UseQueryOptions<ChartEntry[]> {
+    return {
+      queryKey: [VIDEO_CHART],
+      queryFn: () => this.download('top-greece', {}, chartEntrySchema),
+      staleTime: freshFor(),
+    };
   }
 
-  refreshChart(): Promise<void> {
-    return (this.refreshing ??= this.downloadChart().finally(() => (this.refreshing = undefined)));
+  songChart(): UseQueryOptions<ChartSong[]> {
+    return {
+      queryKey: [SONG_CHART],
+      queryFn: () => this.download('top-greece', { of: 'songs' }, chartSongSchema),
+      staleTime: freshFor(maxAgeOfSongs),
+    };
   }
 
-  /** The ten best matches. Rejects when the backend fails and this search was never made before. */
+  refreshCharts(): Promise<void> {
+    return this.sources.queries.invalidateQueries(EITHER_CHART);
+  }
+
+  /** The best answers, ten at most. */
+  matches(question: Question, text: string): UseQueryOptions<VideoResult[]> {
+    const asked = text.trim().slice(0, MAX_VIDEO_QUESTION_LENGTH);
+    return {
+      queryKey: [SEARCHES, `${question}:${asked}`],
+      queryFn: ({ signal }) =>
+        this.download('search', { [question]: asked }, videoResultSchema, signal),
+      staleTime: freshFor(),
+    };
+  }
+
   search(query: string, signal?: AbortSignal): Promise<VideoResult[]> {
-    return this.ask('q', query.trim(), signal);
+    return this.download('search', { q: query }, videoResultSchema, signal);
   }
 
-  /** The video of the very song that a radio title names, by the chart's rules. */
-  async findSong(rawTitle: string, signal?: AbortSignal): Promise<VideoResult | undefined> {
-    return (await this.ask('song', rawTitle, signal))[0];
+  songsOnAir(): UseQueryOptions<SongOnAir[]> {
+    return {
+      queryKey: ['songs-on-air'],
+      queryFn: ({ signal }) =>
+        this.download('top-greece', { of: 'on-air' }, songOnAirSchema, signal),
+      ...LIVE,
+    };
   }
 
-  /** One video, with the stations that are playing its song now. Never cached. */
-  async lookUp(videoId: string, signal?: AbortSignal): Promise<VideoOnAir | undefined> {
-    return videoOnAirSchema.array().parse(await this.request('id', videoId, signal))[0];
+  videoOnAir(videoId: string): UseQueryOptions<VideoOnAir[]> {
+    return {
+      queryKey: ['video-on-air', videoId],
+      queryFn: ({ signal }) => this.lookUp(videoId, signal),
+      ...LIVE,
+    };
   }
 
-  private async downloadChart(): Promise<void> {
-    await this.showCachedChart();
-    this.chart.setState({ download: 'running' });
-    try {
-      const entries = parseChart((await this.sources.backend.get('/videos/top-greece')).data);
-      this.chart.setState({ entries, savedAt: Date.now(), download: 'none' });
-      await this.sources.savedAnswers.write(CHART_KEY, entries);
-    } catch {
-      this.chart.setState({ download: 'failed' });
-    }
+  /** The video with this id, if there is one, and the stations that are playing its song. */
+  lookUp(videoId: string, signal?: AbortSignal): Promise<VideoOnAir[]> {
+    const id = videoId.slice(0, MAX_VIDEO_QUESTION_LENGTH);
+    return this.download('search', { id }, videoOnAirSchema, signal);
   }
 
-  private async ask(
-    kind: 'q' | 'song',
-    text: string,
+  private async download<Row>(
+    list: 'search' | 'top-greece',
+    params: Record<string, string>,
+    row: z.ZodType<Row>,
     signal?: AbortSignal,
-  ): Promise<VideoResult[]> {
-    const searches = await (this.searches ??= this.readSearches());
-    const key = `${kind}:${text}`;
-    const known = searches.get(key);
-    if (known && isFresh(known.at, MAX_AGE_MS)) return known.videos;
-    try {
-      const videos = videoResultSchema.array().parse(await this.request(kind, text, signal));
-      searches.delete(key);
-      // A song with no video is asked about again, since the operator may have added it since.
-      if (kind === 'q' || videos.length > 0) searches.set(key, { key, at: Date.now(), videos });
-      for (const old of [...searches.keys()].slice(0, -SEARCHES_KEPT)) searches.delete(old);
-      void this.sources.savedAnswers.write(SEARCHES_KEY, [...searches.values()]);
-      return videos;
-    } catch (error) {
-      if (known) return known.videos;
-      throw error;
-    }
-  }
-
-  private async readSearches(): Promise<Map<string, Search>> {
-    const cached = await this.sources.savedAnswers.read(SEARCHES_KEY, parseSearches);
-    return new Map(cached?.value.map((search) => [search.key, search]));
-  }
-
-  private async request(name: string, text: string, signal?: AbortSignal): Promise<unknown> {
-    const params = { [name]: text.slice(0, MAX_VIDEO_QUESTION_LENGTH) };
-    return (await this.sources.backend.get('/videos/search', { params, signal })).data;
+  ): Promise<Row[]> {
+    const { data } = await this.sources.backend.get(`/videos/${list}`, { params, signal });
+    const rows = row.array().parse(data);
+    this.answered.emit();
+    return rows;
   }
 }

@@ -1,32 +1,26 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Screen } from '@/views/frame/screen';
+import { useVideoPlayer } from '@/views/videos/video-player';
+import { WarmPlayer } from '@/views/videos/warm-player';
 import { FullScreenMode } from './video-player/full-screen-mode';
 import { PlayerPane } from './video-player/player-pane';
 import { useFullScreen } from './video-player/use-full-screen';
-import type { VideoSession } from '@/core/videos/video-session';
-
-/** Long enough for the list to be drawn first. */
-const WARM_UP_DELAY_MS = 250;
 
 interface Props extends PropsWithChildren {
   title: string;
   actions?: ReactNode;
-  session: VideoSession;
-  onTunedIn(): void;
+  onTunedIn?(): void;
 }
 
 /** A screen whose list has the player pinned above it, or beside it in a wide window. */
-export function PlayerScreen({ title, actions, session, onTunedIn, children }: Props): ReactNode {
+export function PlayerScreen({ title, actions, onTunedIn, children }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isOpen = useStore(session.store, (now) => now.video !== undefined);
-  const fullScreen = useFullScreen(isOpen);
+  const isOpen = useStore(useVideoPlayer().session.store, (now) => now.video !== undefined);
+  const fullScreen = useFullScreen(useIsFocused() && isOpen);
   const isBeside = width > height && width >= 560;
-  useEffect(() => {
-    const timer = setTimeout(() => session.warmUp(), WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [session]);
 
   return (
     <Screen
@@ -35,14 +29,10 @@ export function PlayerScreen({ title, actions, session, onTunedIn, children }: P
       actions={actions}
       isBare={fullScreen.isOn}
     >
+      <WarmPlayer />
       <FullScreenMode {...fullScreen} onExit={fullScreen.exit} />
       <View style={[styles.fill, isBeside && styles.beside]}>
-        <PlayerPane
-          session={session}
-          fullScreen={fullScreen}
-          isBeside={isBeside}
-          onTunedIn={onTunedIn}
-        />
+        <PlayerPane fullScreen={fullScreen} isBeside={isBeside} onTunedIn={onTunedIn} />
         <View aria-hidden={fullScreen.isOn} style={[styles.fill, fullScreen.isOn && styles.hidden]}>
           {children}
         </View>

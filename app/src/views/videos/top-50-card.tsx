@@ -1,9 +1,9 @@
+import { videoOfSong } from '@greek-radio/domain/models/video';
 import arrowIcon from '@iconify-icons/ic/round-chevron-right';
 import videoIcon from '@iconify-icons/ic/round-smart-display';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { useServices } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
@@ -12,22 +12,22 @@ import { VIDEO_ASPECT } from '@/theme/on-picture';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/controls/icon';
+import { useHasPassed } from './use-has-passed';
+import { useSavedQuery } from './use-saved-query';
 import { VideoThumbnail } from './video-thumbnail';
 
-/** Reading the saved chart must not slow the app's start. */
-const READ_DELAY_MS = 400;
+/** Loading the chart must not slow the app's start, or a video's. */
+const LOAD_DELAY_MS = 400;
 
-/** The way to the chart. It shows number one once a chart is saved, and downloads none itself. */
+/** The way to the chart. It names the most played song, unless a sample stands for that. */
 export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
   const { videos } = useServices();
   const { colors } = useAppTheme();
   const text = useText(videosText);
-  const first = useStore(videos.chart, ({ entries }) => entries?.[0]);
+  const { data: [top] = [] } = useSavedQuery(videos.songChart(), useHasPassed(LOAD_DELAY_MS));
+  const first = top?.sample ? undefined : top;
+  const video = first && videoOfSong(first);
   const color = colors.onPrimaryContainer;
-  useEffect(() => {
-    const timer = setTimeout(() => void videos.showCachedChart(), READ_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [videos]);
 
   return (
     <Pressable
@@ -39,8 +39,8 @@ export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
         { backgroundColor: colors.primaryContainer, opacity: pressed ? 0.7 : 1 },
       ]}
     >
-      {first ? (
-        <VideoThumbnail video={first} style={styles.picture} />
+      {video ? (
+        <VideoThumbnail video={video} style={styles.picture} />
       ) : (
         <View style={[styles.picture, styles.standIn, { backgroundColor: colors.primary }]}>
           <Icon glyph={videoIcon} size={28} color={colors.onPrimary} />
@@ -54,7 +54,7 @@ export function Top50Card({ onPress }: { onPress(): void }): ReactNode {
           </Text>
         </Pressable>
         <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
-          {first ? text.numberOne(first.title) : text.top50Summary}
+          {first ? `${text.shortPlace(1)}: ${first.title} · ${first.artist}` : text.top50Summary}
         </Text>
       </View>
       <Icon glyph={arrowIcon} color={color} />

@@ -1,6 +1,6 @@
 import type { VideoResult } from '@greek-radio/domain/models/video';
 import playingIcon from '@iconify-icons/ic/round-equalizer';
-import { router } from 'expo-router';
+import playIcon from '@iconify-icons/ic/round-play-arrow';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -9,7 +9,9 @@ import { ON_PICTURE } from '@/theme/on-picture';
 import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/controls/icon';
+import { useWatchVideo } from './use-open-video';
 import { VideoThumbnail } from './video-thumbnail';
+import { WarmPlayer } from './warm-player';
 
 /** With less width than this for each unit of text size, the text moves under the picture. */
 const STACK_BELOW = 240;
@@ -20,14 +22,13 @@ interface Props {
   /** Opens the video player, unless given. */
   onPress?(video: VideoResult): void;
   isCurrent?: boolean;
+  /** For a row that stands alone, where nothing else says that it plays. */
+  hasPlayMark?: boolean;
   /** Shown before the picture. */
   leading?: ReactNode;
   /** A last line of text. */
   figure?: string;
 }
-
-const openPlayer = ({ videoId }: VideoResult): void =>
-  router.navigate({ pathname: '/video', params: { id: videoId } });
 
 export const videoCredit = ({ artist, channel }: VideoResult): string =>
   artist === channel ? artist : `${artist} · ${channel}`;
@@ -37,18 +38,52 @@ export function useIsTextCramped(): boolean {
   return width / fontScale < STACK_BELOW;
 }
 
+interface TextProps extends Pick<Props, 'figure' | 'isCurrent'> {
+  title: string;
+  credit: string;
+}
+
+/** The lines of a video's or a song's row. */
+export function RowText({ title, credit, figure, isCurrent }: TextProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <Text
+        variant="titleMedium"
+        numberOfLines={2}
+        style={[styles.title, isCurrent && { color: colors.primary }]}
+      >
+        {title}
+      </Text>
+      <Text
+        variant="bodySmall"
+        numberOfLines={1}
+        style={[styles.detail, { color: colors.onSurfaceVariant }]}
+      >
+        {credit}
+      </Text>
+      {figure !== undefined && (
+        <Text variant="labelMedium" style={styles.detail}>
+          {figure}
+        </Text>
+      )}
+    </>
+  );
+}
+
 export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
-  const { video, onPress = openPlayer, isCurrent = false, leading, figure } = props;
+  const { video, onPress, isCurrent = false, hasPlayMark, leading, figure } = props;
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
   const isStacked = useIsTextCramped();
+  const watch = useWatchVideo();
 
   return (
     <Pressable
       role="button"
       aria-current={isCurrent}
       accessibilityState={{ selected: isCurrent }}
-      onPress={() => onPress(video)}
+      onPress={() => (onPress ?? watch)(video)}
       style={({ pressed }) => [
         styles.row,
         leading !== undefined && styles.ledRow,
@@ -56,35 +91,23 @@ export const VideoRow = memo(function VideoRow(props: Props): ReactNode {
         pressed && styles.pressed,
       ]}
     >
+      {!onPress && <WarmPlayer />}
       {leading}
       <View style={[styles.body, isStacked && styles.stacked]}>
         <VideoThumbnail video={video} style={{ width: width < NARROW && !isStacked ? 96 : 120 }}>
-          {isCurrent && (
+          {(isCurrent || hasPlayMark) && (
             <View style={styles.playing}>
-              <Icon glyph={playingIcon} color={ON_PICTURE.text} />
+              <Icon glyph={isCurrent ? playingIcon : playIcon} color={ON_PICTURE.text} />
             </View>
           )}
         </VideoThumbnail>
         <View style={!isStacked && styles.text}>
-          <Text
-            variant="titleMedium"
-            numberOfLines={2}
-            style={[styles.title, isCurrent && { color: colors.primary }]}
-          >
-            {video.title}
-          </Text>
-          <Text
-            variant="bodySmall"
-            numberOfLines={1}
-            style={[styles.detail, { color: colors.onSurfaceVariant }]}
-          >
-            {videoCredit(video)}
-          </Text>
-          {figure !== undefined && (
-            <Text variant="labelMedium" style={styles.detail}>
-              {figure}
-            </Text>
-          )}
+          <RowText
+            title={video.title}
+            credit={videoCredit(video)}
+            figure={figure}
+            isCurrent={isCurrent}
+          />
         </View>
       </View>
     </Pressable>

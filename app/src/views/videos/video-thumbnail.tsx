@@ -1,9 +1,10 @@
 import type { VideoResult } from '@greek-radio/domain/models/video';
 import videoIcon from '@iconify-icons/ic/round-smart-display';
 import { Image } from 'expo-image';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
+import { logFailure } from '@/core/platform/event-log';
 import { useServices } from '@/core/use-services';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
@@ -18,12 +19,21 @@ interface Props extends PropsWithChildren {
 
 /** A 16:9 picture, labelled if it is a sample's. Children lie over it. */
 export function VideoThumbnail({ video, style, children }: Props): ReactNode {
-  const { backend } = useServices();
+  const { backend, network, videos } = useServices();
   const { colors } = useAppTheme();
   const text = useText(videosText);
   const [failedUri, setFailedUri] = useState<string>();
   const { thumbnailUrl, videoId } = video;
   const uri = thumbnailUrl.startsWith('/') ? backend.url + thumbnailUrl : thumbnailUrl;
+  useEffect(() => {
+    if (failedUri === undefined) return;
+    const tryAgain = (): void => setFailedUri(undefined);
+    const stops = [
+      videos.answered.subscribe(tryAgain),
+      network.store.subscribe(({ online }, before) => online && !before.online && tryAgain()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [failedUri, network, videos]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
@@ -34,7 +44,10 @@ export function VideoThumbnail({ video, style, children }: Props): ReactNode {
           source={{ uri }}
           accessibilityLabel=""
           recyclingKey={videoId}
-          onError={() => setFailedUri(uri)}
+          onError={({ error }) => {
+            logFailure('Loading a thumbnail', error);
+            setFailedUri(uri);
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

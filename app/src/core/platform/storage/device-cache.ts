@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { logFailure, logged } from '../event-log';
 import { openVersionedDatabase } from './database';
 import type { KeyValueStore } from './key-value';
 
@@ -21,7 +22,7 @@ export class DeviceCache {
   private database = openVersionedDatabase(FILE, MIGRATIONS);
 
   constructor(private readonly times: KeyValueStore) {
-    this.database.catch(() => undefined);
+    this.database.catch(logged('Opening the cache'));
   }
 
   /** `check` returns the value in its type, or throws. */
@@ -35,7 +36,8 @@ export class DeviceCache {
       if (!row) return undefined;
       const savedAt = Number(this.times.read(`savedAt:${key}`)) || 0;
       return { value: check(JSON.parse(row.json)), savedAt };
-    } catch {
+    } catch (error) {
+      logFailure(`Reading the saved ${key}`, error);
       return undefined;
     }
   }
@@ -50,14 +52,17 @@ export class DeviceCache {
     try {
       await save();
     } catch (error) {
+      logFailure(`Saving ${key}`, error);
       if (!/malformed|not a database|no such table|newer release/.test(String(error))) return;
       this.database = this.recreate();
-      await save().catch(() => undefined);
+      await save().catch(logged(`Saving ${key} in a new cache`));
     }
   }
 
   private async recreate(): Promise<SQLiteDatabase> {
-    await this.database.then((damaged) => damaged.closeAsync()).catch(() => undefined);
+    await this.database
+      .then((damaged) => damaged.closeAsync())
+      .catch(logged('Closing the damaged cache'));
     await deleteDatabaseAsync(FILE);
     return openVersionedDatabase(FILE, MIGRATIONS);
   }

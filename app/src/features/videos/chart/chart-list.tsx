@@ -1,7 +1,6 @@
-import { SearchIndex } from '@greek-radio/domain/matching/search-index';
 import type { ChartEntry, VideoResult } from '@greek-radio/domain/models/video';
 import topIcon from '@iconify-icons/ic/round-arrow-upward';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   FlatList,
   Keyboard,
@@ -10,102 +9,91 @@ import {
   View,
   type ListRenderItemInfo,
 } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useServices } from '@/core/use-services';
+import type { VideoQueue } from '@/core/videos/video-queue';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { READING_COLUMN, SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
-import { EmptyState } from '@/views/controls/empty-state';
 import { IconButton } from '@/views/controls/icon-button';
-import { SectionHeading } from '@/views/controls/section-heading';
+import { useVideoPlayer } from '@/views/videos/video-player';
 import { useIsTextCramped } from '@/views/videos/video-row';
-import type { VideoSession } from '@/core/videos/video-session';
-import { ChartHeader } from './chart-header';
-import { ChartRow } from './chart-row';
-import { isByViews } from './chart-wording';
+import { useSongsOnAir } from '../use-on-air';
+import { useSettledVideoId } from '../video-player/head-start';
+import { isRanked, isSong, keyOf, type ChartItem } from './chart-item';
+import { ChartSongRow } from './chart-song-row';
+import { ChartVideoRow, UnrankedDivider } from './chart-video-row';
 import { Podium, PODIUM_SIZE } from './podium';
 import { useFollowPlayer } from './use-follow-player';
 import { useRowLayout } from './use-row-layout';
 
 const FAR_DOWN = 900;
-const HEAD_START_MS = 150;
 const BUTTON_SIZE = 56;
+/** As many as fit under the header on a tall phone. */
+const FIRST_ROWS = 7;
 
 interface Props {
-  entries: readonly ChartEntry[];
-  session: VideoSession;
+  rows: readonly ChartItem[];
+  queue: VideoQueue;
+  header: ReactNode;
+  empty: ReactNode;
+  footer: ReactNode;
 }
 
-/** The entries that match, still in the chart's order. */
-function useFiltered(entries: readonly ChartEntry[], filter: string): readonly ChartEntry[] {
-  const index = useMemo(
-    () => new SearchIndex(entries, ({ title, artist, channel }) => [title, artist, channel]),
-    [entries],
-  );
-  return useMemo(
-    () => (filter ? index.search(filter).sort((a, b) => a.rank - b.rank) : entries),
-    [entries, filter, index],
-  );
+/** The first three videos, once all three have earned their places. */
+function usePodium(rows: readonly ChartItem[]): ChartEntry[] | undefined {
+  // Under the player, the podium's large pictures would compete with it and fill the list.
+  const isPlayerOpen = useSettledVideoId(useVideoPlayer().session) !== undefined;
+  const hasRoom = !useIsTextCramped() && !isPlayerOpen;
+  return useMemo(() => {
+    const top = rows.filter(
+      (item): item is ChartEntry => !isSong(item) && isRanked(item) && item.rank <= PODIUM_SIZE,
+    );
+    return hasRoom && top.length === PODIUM_SIZE ? top : undefined;
+  }, [hasRoom, rows]);
 }
 
-/** Turns true a moment late, so that redrawing the list never holds up a video's start. */
-function useIsPlayerOpen({ store }: VideoSession): boolean {
-  const [isOpen, setOpen] = useState(store.getState().video !== undefined);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = store.subscribe(({ video }, before) => {
-      if (!video === !before.video) return;
-      clearTimeout(timer);
-      if (video) timer = setTimeout(() => setOpen(true), HEAD_START_MS);
-      else setOpen(false);
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [store]);
-  return isOpen;
-}
-
-export function ChartList({ entries, session }: Props): ReactNode {
+export function ChartList({ rows, queue, header, empty, footer }: Props): ReactNode {
   const { videos } = useServices();
+  const { session } = useVideoPlayer();
   const { colors } = useAppTheme();
   const text = useText(videosText);
-  const list = useRef<FlatList<ChartEntry>>(null);
-  const [filter, setFilter] = useState('');
+  const list = useRef<FlatList<ChartItem>>(null);
   const [isFarDown, setFarDown] = useState(false);
   const [isPulled, setPulled] = useState(false);
-  const rows = useFiltered(entries, filter.trim());
   const layout = useRowLayout();
   const following = useFollowPlayer(list, rows, session);
-  // Under the player, the podium's large pictures would compete with it and fill the list.
-  const isPlayerOpen = useIsPlayerOpen(session);
-  const isCramped = useIsTextCramped();
-  const hasPodium = !isPlayerOpen && !isCramped && rows === entries && rows.length >= PODIUM_SIZE;
+  const podium = usePodium(rows);
+  const onAir = useSongsOnAir(rows.some(isSong));
 
   const play = useCallback(
     (video: VideoResult) => {
-      session.play(video, rows);
+      session.play(video, queue);
       Keyboard.dismiss();
     },
-    [rows, session],
+    [queue, session],
   );
   const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<ChartEntry>) => (
-      <View onLayout={(event) => layout.measureRow(item.videoId, event)}>
-        {hasPodium && index < PODIUM_SIZE ? (
-          index === 0 && <Podium entries={rows} onPress={play} />
-        ) : (
-          <ChartRow entry={item} session={session} onPress={play} />
-        )}
-      </View>
-    ),
-    [hasPodium, layout, play, rows, session],
+    ({ item, index }: ListRenderItemInfo<ChartItem>) => {
+      const row = (): ReactNode => {
+        if (isSong(item))
+          return <ChartSongRow song={item} onAir={onAir.get(item.songId)} onPlay={play} />;
+        if (podium?.includes(item))
+          return index === 0 && <Podium entries={podium} onPress={play} />;
+        return <ChartVideoRow entry={item} onPress={play} />;
+      };
+      return (
+        <View testID="chart-row" onLayout={(event) => layout.measureRow(item, event)}>
+          {item === rows.find((one) => !isRanked(one)) && <UnrankedDivider first={item} />}
+          {row()}
+        </View>
+      );
+    },
+    [layout, onAir, play, podium, rows],
   );
   const pull = (): void => {
     setPulled(true);
-    void videos.refreshChart().then(() => setPulled(false));
+    void videos.refreshCharts().then(() => setPulled(false));
   };
 
   return (
@@ -113,11 +101,11 @@ export function ChartList({ entries, session }: Props): ReactNode {
       <FlatList
         ref={list}
         data={rows}
-        keyExtractor={({ videoId }) => videoId}
+        keyExtractor={keyOf}
         renderItem={renderItem}
         getItemLayout={layout.getItemLayout}
         strictMode
-        initialNumToRender={PODIUM_SIZE + 1}
+        initialNumToRender={podium ? PODIUM_SIZE + 1 : FIRST_ROWS}
         {...following}
         onScroll={({ nativeEvent }) => setFarDown(nativeEvent.contentOffset.y > FAR_DOWN)}
         keyboardShouldPersistTaps="handled"
@@ -132,31 +120,9 @@ export function ChartList({ entries, session }: Props): ReactNode {
             progressBackgroundColor={colors.surfaceContainer}
           />
         }
-        ListHeaderComponent={
-          <View onLayout={layout.measureHeader}>
-            <ChartHeader
-              entries={entries}
-              rows={rows}
-              filter={filter}
-              onFilter={setFilter}
-              session={session}
-            />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            text={text.noMatch(filter.trim())}
-            action={{ label: text.showAll, run: () => setFilter('') }}
-          />
-        }
-        ListFooterComponent={
-          <View>
-            <SectionHeading>{text.howMade}</SectionHeading>
-            <Text variant="bodyMedium" style={[styles.how, { color: colors.onSurfaceVariant }]}>
-              {isByViews(entries[0]) ? text.howByViews : text.howByAirplay}
-            </Text>
-          </View>
-        }
+        ListHeaderComponent={<View onLayout={layout.measureHeader}>{header}</View>}
+        ListEmptyComponent={<View>{empty}</View>}
+        ListFooterComponent={<View>{footer}</View>}
       />
       {isFarDown && (
         <IconButton
@@ -179,7 +145,6 @@ const styles = StyleSheet.create({
     ...READING_COLUMN,
     paddingBottom: BUTTON_SIZE + 2 * SCREEN_MARGIN,
   },
-  how: { paddingHorizontal: SCREEN_MARGIN },
   toTop: {
     position: 'absolute',
     right: SCREEN_MARGIN,

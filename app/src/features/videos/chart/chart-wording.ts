@@ -1,23 +1,27 @@
 import type { ChartEntry } from '@greek-radio/domain/models/video';
 import type { VideosText } from '@/locales/videos';
+import { isRanked, viewsOf, type ChartItem } from './chart-item';
 
 type Movement = { kind: 'new' | 'steady' } | { kind: 'up' | 'down'; places: number };
 
-export const isByViews = (entry: ChartEntry | undefined): boolean => entry?.views !== undefined;
-
-/** A video that only fills the list, with no plays, has not moved. */
-export function movementOf(entry: ChartEntry): Movement | undefined {
-  const { rank, previousRank, plays } = entry;
-  if (isByViews(entry)) return undefined;
-  if (previousRank === undefined) return plays > 0 ? { kind: 'new' } : undefined;
+export function movementOf(item: ChartItem): Movement | undefined {
+  const { rank, previousRank } = item;
+  if (viewsOf(item) !== undefined) return undefined;
+  if (previousRank === undefined) return { kind: 'new' };
   if (previousRank === rank) return { kind: 'steady' };
   return { kind: rank < previousRank ? 'up' : 'down', places: Math.abs(rank - previousRank) };
 }
 
-/** What the entry is ranked by. A column of noughts would say nothing. */
-export function figureOf({ plays, views }: ChartEntry, text: VideosText): string | undefined {
-  if (views !== undefined) return views > 0 ? text.views(views) : undefined;
-  return plays > 0 ? text.plays(plays) : undefined;
+/** What the entry is ranked by. */
+export function figureOf({ plays, views }: ChartEntry, text: VideosText): string {
+  return views === undefined ? text.plays(plays) : text.views(views);
+}
+
+/** What a list is, told from its first row. It claims no more than was counted. */
+export function leadOf(first: ChartItem | undefined, text: VideosText): string {
+  if (!first || !isRanked(first)) return text.noneRanked;
+  if (viewsOf(first) !== undefined) return text.byViews;
+  return first.countedSince ? text.byAirplaySince(new Date(first.countedSince)) : text.byAirplay;
 }
 
 function spokenMovement(movement: Movement | undefined, text: VideosText): string | undefined {
@@ -27,8 +31,8 @@ function spokenMovement(movement: Movement | undefined, text: VideosText): strin
 }
 
 /** The rank and its movement, for a screen reader. */
-export function spokenStanding(entry: ChartEntry, text: VideosText): string {
-  const parts = [text.place(entry.rank), spokenMovement(movementOf(entry), text)];
+export function spokenStanding(item: ChartItem, text: VideosText): string {
+  const parts = [text.place(item.rank), spokenMovement(movementOf(item), text)];
   return parts.filter(Boolean).join(', ');
 }
 

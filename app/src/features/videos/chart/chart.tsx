@@ -1,99 +1,98 @@
-import closeIcon from '@iconify-icons/ic/round-close';
-import offlineIcon from '@iconify-icons/ic/round-cloud-off';
-import refreshIcon from '@iconify-icons/ic/round-refresh';
+import { SearchIndex } from '@greek-radio/domain/matching/search-index';
+import songIcon from '@iconify-icons/ic/round-music-note';
 import videoIcon from '@iconify-icons/ic/round-smart-display';
-import { useEffect, type ReactNode } from 'react';
-import { ActivityIndicator, AppState, ScrollView } from 'react-native';
-import { useStore } from 'zustand';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useServices } from '@/core/use-services';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
-import { TOUCH_TARGET } from '@/theme/sizes';
+import { SCREEN_MARGIN } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { EmptyState } from '@/views/controls/empty-state';
-import { IconButton } from '@/views/controls/icon-button';
-import { NoticeStrip } from '@/views/controls/notice-strip';
-import type { VideoPlayer } from '../video-player/use-video-player';
+import { SectionHeading } from '@/views/controls/section-heading';
+import { Segments } from '@/views/controls/segments';
+import { ChartHeader } from './chart-header';
+import { CHART_VIEWS, isSong, viewsOf, type ChartItem } from './chart-item';
 import { ChartList } from './chart-list';
 import { ChartPlaceholder } from './chart-placeholder';
+import { ChartFailure, SavedChartStrip } from './chart-states';
+import { useChart } from './use-chart';
+import { useChartQueue } from './use-chart-queue';
 
-interface Props {
-  player: VideoPlayer;
+const NO_ITEMS: readonly ChartItem[] = [];
+
+const shownWords = (item: ChartItem): string[] =>
+  isSong(item) ? [item.title, item.artist] : [item.title, item.artist, item.channel];
+
+/** The items that match, still in the chart's order. */
+function useFiltered(items: readonly ChartItem[], filter: string): readonly ChartItem[] {
+  const index = useMemo(() => new SearchIndex(items, shownWords), [items]);
+  return useMemo(
+    () => (filter ? index.search(filter).sort((a, b) => a.rank - b.rank) : items),
+    [items, filter, index],
+  );
 }
 
-/** Renews an old chart on opening and on return to the app, and a failed one with the network. */
-function useFreshChart(): void {
-  const { videos, network } = useServices();
-  useEffect(() => {
-    const freshen = (): void => void videos.refreshChartIfStale();
-    freshen();
-    const appState = AppState.addEventListener('change', (now) => now === 'active' && freshen());
-    const unsubscribe = network.store.subscribe(({ online }, before) => {
-      const hasFailed = videos.chart.getState().download === 'failed';
-      if (online && !before.online && hasFailed) void videos.refreshChart();
-    });
-    return () => {
-      appState.remove();
-      unsubscribe();
-    };
-  }, [network, videos]);
-}
-
-/** The Top 50 in every state: loading, failed, empty, saved or fresh. */
-export function Chart({ player }: Props): ReactNode {
-  const { videos, network } = useServices();
+/** The Top 50's two views, in every state: loading, failed, empty, saved or fresh. */
+export function Chart(): ReactNode {
+  const { videos } = useServices();
+  const { colors } = useAppTheme();
   const text = useText(videosText);
   const common = useText(commonText);
-  const entries = useStore(videos.chart, (chart) => chart.entries);
-  const hasFailed = useStore(videos.chart, (chart) => chart.download === 'failed');
-  const isOnline = useStore(network.store, ({ online }) => online);
-  const retry = { label: common.retry, run: () => void videos.refreshChart() };
-  useFreshChart();
+  const { view, choose, list } = useChart();
+  const { data: items = NO_ITEMS, isError, isPending } = list;
+  const [filter, setFilter] = useState('');
+  const rows = useFiltered(items, filter.trim());
+  const queue = useChartQueue(view ?? 'videos', items, rows);
+  if (!view) return <ChartPlaceholder />;
 
-  if (!entries && !hasFailed) return <ChartPlaceholder />;
-  if (!entries?.length) {
-    return (
-      <ScrollView>
-        {hasFailed ? (
-          <EmptyState glyph={offlineIcon} text={text.chartFailed} action={retry} />
-        ) : (
-          <EmptyState glyph={videoIcon} text={text.noVideos} action={retry} />
-        )}
-      </ScrollView>
+  const whyEmpty = (): ReactNode => {
+    if (items.length > 0) {
+      const showAll = { label: text.showAll, run: () => setFilter('') };
+      return <EmptyState text={text.noMatch(filter.trim())} action={showAll} />;
+    }
+    if (isPending) return <ChartPlaceholder />;
+    if (isError) return <ChartFailure />;
+    const retry = { label: common.retry, run: () => void videos.refreshCharts() };
+    return view === 'songs' ? (
+      <EmptyState glyph={songIcon} text={text.noSongs} detail={text.noSongsDetail} action={retry} />
+    ) : (
+      <EmptyState glyph={videoIcon} text={text.noVideos} action={retry} />
     );
-  }
+  };
+  const header = (
+    <>
+      <Segments choices={CHART_VIEWS} names={text.viewNames} chosen={view} onChoose={choose} />
+      {items.length > 0 && (
+        <ChartHeader
+          items={items}
+          savedAt={list.dataUpdatedAt}
+          queue={queue}
+          filter={filter}
+          onFilter={setFilter}
+        />
+      )}
+    </>
+  );
+  const footer = items.length > 0 && (
+    <View>
+      <SectionHeading>{text.howMade}</SectionHeading>
+      <Text variant="bodyMedium" style={[styles.how, { color: colors.onSurfaceVariant }]}>
+        {viewsOf(items[0]) === undefined
+          ? `${text.howCounted} ${text.whoTakesPart[view]}`
+          : text.howByViews}
+      </Text>
+    </View>
+  );
+
   return (
     <>
-      {(hasFailed || !isOnline) && (
-        <NoticeStrip text={isOnline ? text.refreshFailed : text.offlineChart} />
-      )}
-      <ChartList entries={entries} session={player.session} />
+      {items.length > 0 && <SavedChartStrip hasFailed={isError} />}
+      <ChartList rows={rows} queue={queue} header={header} empty={whyEmpty()} footer={footer} />
     </>
   );
 }
 
-/** For the app bar. Refresh is there for those who can't pull the list. */
-export function ChartActions({ player }: Props): ReactNode {
-  const { videos } = useServices();
-  const { colors } = useAppTheme();
-  const text = useText(videosText);
-  const { loading } = useText(commonText);
-  const isPlayerOpen = useStore(player.session.store, ({ video }) => video !== undefined);
-  const isRefreshing = useStore(videos.chart, (chart) => chart.download === 'running');
-  if (isPlayerOpen) {
-    return <IconButton glyph={closeIcon} label={text.closePlayer} onPress={() => player.close()} />;
-  }
-  if (isRefreshing) {
-    return (
-      <ActivityIndicator
-        aria-label={loading}
-        color={colors.primary}
-        style={{ width: TOUCH_TARGET }}
-      />
-    );
-  }
-  return (
-    <IconButton glyph={refreshIcon} label={text.refresh} onPress={() => videos.refreshChart()} />
-  );
-}
+const styles = StyleSheet.create({ how: { paddingHorizontal: SCREEN_MARGIN } });

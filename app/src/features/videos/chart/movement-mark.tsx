@@ -1,4 +1,3 @@
-import type { ChartEntry } from '@greek-radio/domain/models/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,15 +6,16 @@ import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { FONT } from '@/theme/fonts';
 import { useAppTheme } from '@/theme/theme';
+import type { ChartItem } from './chart-item';
 import { movementOf } from './chart-wording';
 
 const OUTLINES = { up: 'M4.5 1L9 8H0z', down: 'M4.5 8L0 1h9z', steady: 'M0 3.5h9v2H0z' };
 
 /** Up, down, steady or new since yesterday. The rank's label says the same in words. */
-export function MovementMark({ entry }: { entry: ChartEntry }): ReactNode {
+export function MovementMark({ item }: { item: ChartItem }): ReactNode {
   const { colors } = useAppTheme();
   const text = useText(videosText);
-  const movement = movementOf(entry);
+  const movement = movementOf(item);
   if (!movement) return null;
 
   if (movement.kind === 'new') {
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   mark: { minHeight: 16, flexDirection: 'row', alignItems: 'center', gap: 3 },
   places: { fontFamily: FONT.bold },
   new: {
+    flexShrink: 0,
     fontFamily: FONT.bold,
     fontSize: 10,
     paddingHorizontal: 4,

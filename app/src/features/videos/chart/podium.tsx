@@ -30,7 +30,6 @@ interface CardProps extends Pick<Props, 'onPress'> {
 function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
   const { colors } = useAppTheme();
   const text = useText(videosText);
-  const figure = figureOf(entry, text);
 
   return (
     <Pressable
@@ -58,7 +57,7 @@ function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
         >
           {entry.title}
         </Text>
-        {entry.previousRank !== entry.rank && <MovementMark entry={entry} />}
+        {entry.previousRank !== entry.rank && <MovementMark item={entry} />}
       </View>
       <Text
         variant={isLarge ? 'bodyMedium' : 'bodySmall'}
@@ -67,11 +66,9 @@ function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
       >
         {videoCredit(entry)}
       </Text>
-      {figure && (
-        <Text variant={isLarge ? 'labelLarge' : 'labelMedium'} style={styles.detail}>
-          {figure}
-        </Text>
-      )}
+      <Text variant={isLarge ? 'labelLarge' : 'labelMedium'} style={styles.detail}>
+        {figureOf(entry, text)}
+      </Text>
     </Pressable>
   );
 }
@@ -79,11 +76,9 @@ function Card({ entry, isLarge, onPress }: CardProps): ReactNode {
 /** Number one at full width over two and three, or all three abreast on a short screen. */
 export const Podium = memo(function Podium({ entries, onPress }: Props): ReactNode {
   const largeCount = useWindowDimensions().height < SHORT_SCREEN ? 0 : 1;
-  const cards = entries
-    .slice(0, PODIUM_SIZE)
-    .map((entry, index) => (
-      <Card key={entry.videoId} entry={entry} isLarge={index < largeCount} onPress={onPress} />
-    ));
+  const cards = entries.map((entry, index) => (
+    <Card key={entry.videoId} entry={entry} isLarge={index < largeCount} onPress={onPress} />
+  ));
   return (
     <View style={styles.podium}>
       {cards.slice(0, largeCount)}

@@ -1,13 +1,13 @@
-import type { ChartEntry } from '@greek-radio/domain/models/video';
 import { useMemo } from 'react';
 import type { FlatListProps, LayoutChangeEvent } from 'react-native';
+import { keyOf, type ChartItem } from './chart-item';
 
 const USUAL_HEIGHT = 84;
 
 interface RowLayout {
   measureHeader(event: LayoutChangeEvent): void;
-  measureRow(videoId: string, event: LayoutChangeEvent): void;
-  getItemLayout: FlatListProps<ChartEntry>['getItemLayout'];
+  measureRow(item: ChartItem, event: LayoutChangeEvent): void;
+  getItemLayout: FlatListProps<ChartItem>['getItemLayout'];
 }
 
 function createRowLayout(): RowLayout {
@@ -15,10 +15,10 @@ function createRowLayout(): RowLayout {
   let headerHeight = 0;
   return {
     measureHeader: ({ nativeEvent }) => void (headerHeight = nativeEvent.layout.height),
-    measureRow: (videoId, { nativeEvent }) => void heights.set(videoId, nativeEvent.layout.height),
+    measureRow: (item, { nativeEvent }) => void heights.set(keyOf(item), nativeEvent.layout.height),
     getItemLayout(rows, index) {
       const heightAt = (at: number): number =>
-        heights.get(rows?.[at]?.videoId ?? '') ?? USUAL_HEIGHT;
+        (rows?.[at] && heights.get(keyOf(rows[at]))) ?? USUAL_HEIGHT;
       let offset = headerHeight;
       for (let above = 0; above < index; above++) offset += heightAt(above);
       return { index, offset, length: heightAt(index) };

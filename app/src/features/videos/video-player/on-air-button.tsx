@@ -1,6 +1,6 @@
+import type { Station } from '@greek-radio/domain/models/station';
 import arrowIcon from '@iconify-icons/ic/round-chevron-right';
 import onAirIcon from '@iconify-icons/ic/round-sensors';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -10,32 +10,27 @@ import { videosText } from '@/locales/videos';
 import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/sizes';
 import { useAppTheme } from '@/theme/theme';
 import { Icon } from '@/views/controls/icon';
-
-const ASK_EVERY_MS = 15_000;
+import { useStationToName } from '../use-on-air';
 
 interface Props {
-  videoId: string;
-  onTunedIn(): void;
+  /** Those that are playing the song, the best first. */
+  stations: readonly Station[];
+  onTunedIn?(): void;
 }
 
-/** Shows only while a station is playing the video's song. */
-export function OnAirButton({ videoId, onTunedIn }: Props): ReactNode {
-  const { videos, playback, catalogue } = useServices();
+/** Tunes in to a station that is playing a song. Shows nothing when there is none. */
+export function OnAirButton({ stations, onTunedIn }: Props): ReactNode {
+  const { playback, catalogue } = useServices();
   const { colors } = useAppTheme();
   const text = useText(videosText);
-  const { data: onAir = [], isError } = useQuery({
-    queryKey: ['video-on-air', videoId],
-    queryFn: async ({ signal }) => (await videos.lookUp(videoId, signal))?.onAir ?? [],
-    refetchInterval: ASK_EVERY_MS,
-    gcTime: 0,
-  });
-  const [station] = onAir;
-  if (!station || isError) return null;
+  const station = useStationToName(stations);
+  if (!station) return null;
 
   const tuneIn = (): void => {
     const others = catalogue.store.getState().top.filter(({ id }) => id !== station.id);
-    playback.play(station, { id: 'on-air', stations: [station, ...others] });
-    onTunedIn();
+    if (station.id === playback.store.getState().station?.id) playback.resume();
+    else playback.play(station, { id: 'on-air', stations: [station, ...others] });
+    onTunedIn?.();
   };
   const color = colors.onTertiaryContainer;
   return (

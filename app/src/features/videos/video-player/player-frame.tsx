@@ -30,7 +30,7 @@ export function PlayerFrame({ link, url, title }: PlayerFrameProps): ReactNode {
   );
   const isOurPage = (address: string): boolean =>
     withoutFragment(address) === withoutFragment(new URL(url).href);
-  const lose = (): void => link.noteLost();
+  const noteKilled = (): void => link.noteLost('the system ended its page');
 
   return (
     <WebView<object>
@@ -39,10 +39,12 @@ export function PlayerFrame({ link, url, title }: PlayerFrameProps): ReactNode {
       accessibilityLabel={title}
       style={styles.view}
       onMessage={({ nativeEvent }) => link.receive(nativeEvent.data)}
-      onError={lose}
-      onHttpError={lose}
-      onRenderProcessGone={lose}
-      onContentProcessDidTerminate={lose}
+      onError={({ nativeEvent }) => link.noteLost(nativeEvent.description)}
+      onHttpError={({ nativeEvent }) =>
+        link.noteLost(`its page got HTTP ${nativeEvent.statusCode}`)
+      }
+      onRenderProcessGone={noteKilled}
+      onContentProcessDidTerminate={noteKilled}
       originWhitelist={EVERY_ORIGIN}
       // iOS asks about frames too. Android asks only about the page, and sends no `isTopFrame`.
       onShouldStartLoadWithRequest={(request) =>
@@ -50,6 +52,8 @@ export function PlayerFrame({ link, url, title }: PlayerFrameProps): ReactNode {
       }
       // Without a handler, iOS would load a new window's address in place of the page.
       onOpenWindow={() => {}}
+      // On Android an https page may then play an http video, and still runs no http script.
+      mixedContentMode="compatibility"
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}
       allowsFullscreenVideo

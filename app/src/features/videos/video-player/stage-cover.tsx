@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
+import { neighbour } from '@/core/videos/video-queue';
+import type { VideoSession } from '@/core/videos/video-session';
 import { commonText } from '@/locales/common';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
@@ -10,7 +12,6 @@ import { ON_PICTURE } from '@/theme/on-picture';
 import { themes } from '@/theme/theme';
 import { PillButton } from '@/views/controls/pill-button';
 import { VideoThumbnail } from '@/views/videos/video-thumbnail';
-import { neighbour, type VideoSession } from '@/core/videos/video-session';
 
 const { primary, onPrimary, secondaryContainer, onSecondaryContainer } = themes.dark.colors;
 
@@ -23,6 +24,7 @@ interface Props {
 function Failure({ session }: Pick<Props, 'session'>): ReactNode {
   const text = useText(videosText);
   const { retry } = useText(commonText);
+  const isWaiting = useStore(session.store, ({ state }) => state === 'waiting');
   const hasNext = useStore(session.store, (now) => Boolean(neighbour(now, 1)));
   return (
     <ScrollView
@@ -30,7 +32,7 @@ function Failure({ session }: Pick<Props, 'session'>): ReactNode {
       contentContainerStyle={styles.failure}
     >
       <Text variant="titleMedium" role="alert" style={styles.message}>
-        {text.failed}
+        {isWaiting ? text.waiting : text.failed}
       </Text>
       <View style={styles.buttons}>
         <PillButton
@@ -38,7 +40,7 @@ function Failure({ session }: Pick<Props, 'session'>): ReactNode {
           tint={{ button: primary, onButton: onPrimary }}
           onPress={() => session.resume()}
         />
-        {hasNext && (
+        {hasNext && !isWaiting && (
           <PillButton
             label={text.next}
             tint={{ button: secondaryContainer, onButton: onSecondaryContainer }}
@@ -50,19 +52,22 @@ function Failure({ session }: Pick<Props, 'session'>): ReactNode {
   );
 }
 
+export function Poster({ video }: Pick<Props, 'video'>): ReactNode {
+  return <VideoThumbnail video={video} style={styles.poster} />;
+}
+
 /** What lies over the page: the thumbnail until there is a picture, a spinner, or a failure. */
 export function StageCover({ session, video, onTap }: Props): ReactNode {
   const { loading } = useText(commonText);
   const state = useStore(session.store, (now) => now.state);
   const isEmbedded = useStore(session.store, (now) => now.embedded);
-  const hasStarted = useStore(session.store, (now) => now.position > 0);
+  const hasPicture = useStore(session.store, (now) => now.hasPicture);
+  const hasStopped = state === 'failed' || state === 'waiting';
   if (isEmbedded && state === 'playing') return null;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre]}>
-      {(state === 'failed' || (state !== 'playing' && !hasStarted)) && (
-        <VideoThumbnail video={video} style={styles.poster} />
-      )}
+      {(!hasPicture || isEmbedded) && <Poster video={video} />}
       {state === 'loading' && (
         <ActivityIndicator
           color={ON_PICTURE.text}
@@ -70,7 +75,7 @@ export function StageCover({ session, video, onTap }: Props): ReactNode {
           style={[styles.spinner, styles.scrim]}
         />
       )}
-      {state === 'failed' ? (
+      {hasStopped ? (
         <Failure session={session} />
       ) : (
         // A short cut for the finger: the controls offer the same to everyone else.

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SHORT_SCREEN } from '@/theme/sizes';
 
@@ -16,10 +16,10 @@ export function useFullScreen(isPlayerOpen: boolean): FullScreen {
   const [choice, setChoice] = useState<'on' | 'off'>();
   if (choice && (!isPlayerOpen || (choice === 'off' && !isOnItsSide))) setChoice(undefined);
 
-  return {
-    isOn: isPlayerOpen && (choice ? choice === 'on' : isOnItsSide),
-    isAskedFor: choice === 'on',
-    enter: useCallback(() => setChoice('on'), []),
-    exit: useCallback(() => setChoice('off'), []),
-  };
+  const isOn = isPlayerOpen && (choice ? choice === 'on' : isOnItsSide);
+  const exit = useCallback(() => setChoice('off'), []);
+  return useMemo(
+    () => ({ isOn, isAskedFor: choice === 'on', enter: () => setChoice('on'), exit }),
+    [choice, exit, isOn],
+  );
 }

@@ -8,18 +8,20 @@ import nextIcon from '@iconify-icons/ic/round-skip-next';
 import previousIcon from '@iconify-icons/ic/round-skip-previous';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, ThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { neighbour } from '@/core/videos/video-queue';
+import { isRunning, type VideoSession } from '@/core/videos/video-session';
 import { useText } from '@/locales/use-text';
 import { videosText } from '@/locales/videos';
 import { FONT } from '@/theme/fonts';
 import { SCREEN_MARGIN } from '@/theme/sizes';
-import { useAppTheme } from '@/theme/theme';
+import { themes, useAppTheme } from '@/theme/theme';
 import { IconButton } from '@/views/controls/icon-button';
 import { videoCredit } from '@/views/videos/video-row';
 import { SeekBar } from '@/views/controls/seek-bar';
 import type { FullScreen } from './use-full-screen';
-import { isRunning, neighbour, type VideoSession } from '@/core/videos/video-session';
 
 interface Props {
   session: VideoSession;
@@ -111,6 +113,18 @@ export function VideoControls({ session, video, fullScreen }: Props): ReactNode 
           {fullScreenButton}
         </View>
       )}
+    </View>
+  );
+}
+
+/** Dark in either scheme, and clear of the system's bars. */
+export function FullScreenControls(props: Props): ReactNode {
+  const { left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View style={{ paddingLeft: left, paddingRight: right, paddingBottom: bottom }}>
+      <ThemeProvider theme={themes.dark}>
+        <VideoControls {...props} />
+      </ThemeProvider>
     </View>
   );
 }
