@@ -1,6 +1,6 @@
 import { builtinModules } from 'node:module';
 import { readdirSync } from 'node:fs';
-import { basename } from 'node:path';
+import { basename, dirname } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
@@ -51,7 +51,10 @@ const appRules = APP_LEVELS.flatMap((level, height) =>
       .flat()
       .filter((other) => other !== part);
     // A relative path would get round the rule, so it may not name another part.
-    const spellings = barred.flatMap((other) => [`@/${other}`, `../**/${basename(other)}`]);
+    const spellings = barred.flatMap((other) => [
+      `@/${other}`,
+      `../**/${dirname(other) === dirname(part) ? basename(other) : other}`,
+    ]);
     return forbid(
       [`app/src/${part}/**`, `app/src/${part}.ts`],
       [...OUTSIDE_APP, ...new Set(spellings)],

@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULES = 'fast-check|pure-rand|uuid|entities|@exodus/bytes|@iconify-icons|@shopify/flash-list';
+const ES_MODULES =
+  'fast-check|pure-rand|uuid|entities|@exodus/bytes|@iconify-icons|@shopify/flash-list';
 
 module.exports = {
   // With a cold cache, a file's first test also waits for Babel to compile the whole app.

@@ -12,7 +12,9 @@ test('on day one, a song that two stations play leads Home and the chart, with n
     stations: { a: { title: 'Μαρίνα Σάττι - Ζάρι' }, b: { title: 'MARINA SATTI - ZARI' } },
     watchTiming: { rankedEveryMs: 500 },
   });
-  await expect.poll(async () => (await fetch(`${url}/videos/top-greece?of=songs`)).json()).toHaveLength(1);
+  await expect
+    .poll(async () => (await fetch(`${url}/videos/top-greece?of=songs`)).json())
+    .toHaveLength(1);
   await page.goto(url);
   await page.getByText('No. 1: Ζάρι · Μαρίνα Σάττι').click();
   await expect(page.getByText(/^Most played since \d+ \w+/)).toBeVisible();
@@ -23,7 +25,9 @@ test('on day one, a song that two stations play leads Home and the chart, with n
 
   await chartRows(page).click();
   await expect(page.getByRole('heading', { name: /^2 plays since/ })).toBeVisible();
-  await expect(page.getByRole('img', { name: /day: / }).first()).toHaveAccessibleName(/not counted/);
+  await expect(page.getByRole('img', { name: /day: / }).first()).toHaveAccessibleName(
+    /not counted/,
+  );
   await expect(page.getByText('This song has no video yet')).toBeVisible();
   await button(page, 'On air now on Stand-in a').click();
   await expectSound(page);
@@ -32,7 +36,10 @@ test('on day one, a song that two stations play leads Home and the chart, with n
   await expect(button(page, /^On air now/)).toBeHidden({ timeout: 40_000 });
 });
 
-test('the screen opens on Videos once ten have plays, and Home names no sample', async ({ page, startStack }) => {
+test('the screen opens on Videos once ten have plays, and Home names no sample', async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack();
   await serveWeekOfSongs(page);
   await rankEveryVideo(page);
@@ -43,7 +50,10 @@ test('the screen opens on Videos once ten have plays, and Home names no sample',
   await expect(page.getByText('What Greek radio plays most')).toBeVisible();
 });
 
-test("the songs' videos are a queue, which plays on into a song's page and back", async ({ page, startStack }) => {
+test("the songs' videos are a queue, which plays on into a song's page and back", async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack({ stations: { a: {}, b: {} } });
   await serveWeekOfSongs(page);
   await page.goto(`${url}/top-50`);
@@ -69,7 +79,10 @@ test("the songs' videos are a queue, which plays on into a song's page and back"
   await expect(miniPlayer(page)).toContainText('Stand-in b');
 });
 
-test('saved songs can be filtered and opened offline, and the list keeps its place', async ({ page, startStack }) => {
+test('saved songs can be filtered and opened offline, and the list keeps its place', async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack({ stations: { a: {}, b: {} } });
   await serveWeekOfSongs(page);
   await page.goto(`${url}/top-50`);
@@ -88,7 +101,10 @@ test('saved songs can be filtered and opened offline, and the list keeps its pla
   await expect(stationButton(page, 'Stand-in b')).toBeVisible();
 });
 
-test('a link to a song that has left the chart leads to the chart', async ({ page, startStack }) => {
+test('a link to a song that has left the chart leads to the chart', async ({
+  page,
+  startStack,
+}) => {
   const { url } = await startStack();
   await page.goto(`${url}/song?id=gone`);
   await button(page, 'Show the whole chart').click();

@@ -28,7 +28,11 @@ export async function serveWeekOfSongs(page: Page): Promise<void> {
         { stationId: 'no-longer-listed', plays: 1 },
         { stationId: 'a', plays: 1 },
       ],
-      ...(index % 3 === 0 && { videoId, thumbnailUrl: `/videos/thumbnails/${videoId}`, sample: true }),
+      ...(index % 3 === 0 && {
+        videoId,
+        thumbnailUrl: `/videos/thumbnails/${videoId}`,
+        sample: true,
+      }),
     };
   });
   await page.route('**/videos/top-greece?of=songs', (route) => route.fulfill({ json }));

@@ -63,10 +63,7 @@ export class LiveFeed {
       const untilBlock = metadata
         ? metadata.interval - (this.audioSent % metadata.interval)
         : Infinity;
-      const audio = source.subarray(
-        offset,
-        offset + Math.min(due - this.audioSent, untilBlock),
-      );
+      const audio = source.subarray(offset, offset + Math.min(due - this.audioSent, untilBlock));
       parts.push(audio);
       this.audioSent += audio.length;
       if (metadata && audio.length === untilBlock) parts.push(this.nextBlock(metadata.title()));

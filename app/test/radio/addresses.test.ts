@@ -8,7 +8,10 @@ const HANGS = { fault: 'hangs' };
 /** A station with these addresses, tapped. `servers` may describe others too. */
 function tapped(urls, servers, options) {
   const [streamUrl, ...others] = urls;
-  const alternateStreams = others.map((url) => ({ url, bitrateKbps: url === LIGHT ? 32 : undefined }));
+  const alternateStreams = others.map((url) => ({
+    url,
+    bitrateKbps: url === LIGHT ? 32 : undefined,
+  }));
   const radio = new SimulatedRadio([station('a', { streamUrl, alternateStreams })], options);
   radio.network.change(LIGHT, { kbps: 32, burstSeconds: 16 });
   for (const [url, server] of Object.entries(servers)) radio.network.change(url, server);
@@ -25,15 +28,39 @@ describe('one try reaches', () => {
   test.each([
     ['a fifth address', [...dead, A], all(REFUSES), 3],
     ['a fifth address behind four that hang', [...dead, A], all(HANGS), 10],
-    ["a playlist's second entry", [`${LIST}.pls`], { ...all(REFUSES), [`${LIST}.pls`]: { body: `[playlist]\nFile1=${dead[0]}\nFile2=${A}` } }, 2],
-    ['the same behind one that hangs', [`${LIST}.m3u`], { ...all(HANGS), [`${LIST}.m3u`]: { body: `${dead[0]}\n${A}` } }, 3.5],
+    [
+      "a playlist's second entry",
+      [`${LIST}.pls`],
+      { ...all(REFUSES), [`${LIST}.pls`]: { body: `[playlist]\nFile1=${dead[0]}\nFile2=${A}` } },
+      2,
+    ],
+    [
+      'the same behind one that hangs',
+      [`${LIST}.m3u`],
+      { ...all(HANGS), [`${LIST}.m3u`]: { body: `${dead[0]}\n${A}` } },
+      3.5,
+    ],
     ['a playlist with no extension', [LIST], { [LIST]: { body: A } }, 2],
-    ['a BOM and a relative entry with no header', [`${LIST}.m3u`], { [`${LIST}.m3u`]: { body: '\ufefflive\r\n' } }, 2],
-    ["the audio behind a Shoutcast server's page", [ROOT], { [ROOT]: { body: '<html>SHOUTcast</html>' } }, 2],
+    [
+      'a BOM and a relative entry with no header',
+      [`${LIST}.m3u`],
+      { [`${LIST}.m3u`]: { body: '\ufefflive\r\n' } },
+      2,
+    ],
+    [
+      "the audio behind a Shoutcast server's page",
+      [ROOT],
+      { [ROOT]: { body: '<html>SHOUTcast</html>' } },
+      2,
+    ],
   ])('%s', async (_name, urls, servers, seconds) => {
     const radio = tapped(urls, servers);
     expect(await radio.timeUntil(() => radio.phase === 'playing')).toBeLessThan(seconds);
-    expect([radio.shown, radio.player.isDirect, radio.openUrls.length]).toEqual([['connecting', 'playing'], false, 1]);
+    expect([radio.shown, radio.player.isDirect, radio.openUrls.length]).toEqual([
+      ['connecting', 'playing'],
+      false,
+      1,
+    ]);
     expect(radio.network.link.mostOpen).toBeLessThanOrEqual(3);
 
     // A mend goes straight to what worked.
@@ -88,7 +115,10 @@ describe('quality', () => {
 
   test('a change is followed at once and unheard, both ways', async () => {
     const radio = tapped([A, LIGHT], {});
-    for (const [quality, url] of [['low', LIGHT], ['high', A]]) {
+    for (const [quality, url] of [
+      ['low', LIGHT],
+      ['high', A],
+    ]) {
       await radio.pass(10);
       radio.quality = quality;
       radio.playback.noteNewQuality();
@@ -123,14 +153,17 @@ describe('quality', () => {
     [120, 15],
     [80, 15],
     [64, 15],
-  ])('a link of %i kbps from %i s on steps down with no gap, and up once it mends', async (kbps, at) => {
-    const radio = tapped([A, LIGHT], {}, { trace: { slowdown: { at, kbps } }, isPhone: false });
-    await radio.pass(180);
-    expect([radio.isHearing(LIGHT), radio.gapSeconds]).toEqual([true, expect.closeTo(0)]);
-    radio.network.trace.slowdown = undefined;
-    await radio.pass(200);
-    expect([radio.isHearing(A), radio.gapSeconds]).toEqual([true, expect.closeTo(0)]);
-  });
+  ])(
+    'a link of %i kbps from %i s on steps down with no gap, and up once it mends',
+    async (kbps, at) => {
+      const radio = tapped([A, LIGHT], {}, { trace: { slowdown: { at, kbps } }, isPhone: false });
+      await radio.pass(180);
+      expect([radio.isHearing(LIGHT), radio.gapSeconds]).toEqual([true, expect.closeTo(0)]);
+      radio.network.trace.slowdown = undefined;
+      await radio.pass(200);
+      expect([radio.isHearing(A), radio.gapSeconds]).toEqual([true, expect.closeTo(0)]);
+    },
+  );
 
   test('tunnels are not taken for a slow link', async () => {
     const radio = tapped([A, LIGHT], {});
@@ -154,7 +187,13 @@ describe('quality', () => {
 describe('a file in place of the broadcast', () => {
   const file = (seconds, declaresLength = true) => {
     const body = clip('file', seconds);
-    return { body, headers: { 'content-type': 'audio/mpeg', ...(declaresLength && { 'content-length': body.length }) } };
+    return {
+      body,
+      headers: {
+        'content-type': 'audio/mpeg',
+        ...(declaresLength && { 'content-length': body.length }),
+      },
+    };
   };
 
   test.each([
@@ -163,17 +202,22 @@ describe('a file in place of the broadcast', () => {
     [100, true],
     [200, true],
     [200, false],
-  ])('of %i s (length declared: %s) plays once, and is then unavailable', async (seconds, declared) => {
-    const radio = tapped([A], { [A]: file(seconds, declared) });
-    await radio.pass(seconds + 45, 0.1);
-    expect(radio.phase).toBe('stillTrying');
-    expect(radio.secondsHeardOf('file')).toBeGreaterThan(seconds - 1);
-    // A long one with no length shows only by its speed, and the player then starts it over.
-    expect(radio.secondsHeardOf('file')).toBeLessThan(seconds + (seconds > 100 && !declared ? 30 : 1));
+  ])(
+    'of %i s (length declared: %s) plays once, and is then unavailable',
+    async (seconds, declared) => {
+      const radio = tapped([A], { [A]: file(seconds, declared) });
+      await radio.pass(seconds + 45, 0.1);
+      expect(radio.phase).toBe('stillTrying');
+      expect(radio.secondsHeardOf('file')).toBeGreaterThan(seconds - 1);
+      // A long one with no length shows only by its speed, and the player then starts it over.
+      expect(radio.secondsHeardOf('file')).toBeLessThan(
+        seconds + (seconds > 100 && !declared ? 30 : 1),
+      );
 
-    radio.network.change(A, { body: undefined, headers: undefined });
-    expect(await radio.timeUntil(() => radio.isHearing(A))).toBeLessThan(4.5);
-  });
+      radio.network.change(A, { body: undefined, headers: undefined });
+      expect(await radio.timeUntil(() => radio.isHearing(A))).toBeLessThan(4.5);
+    },
+  );
 
   test('gives way to the next address', async () => {
     const radio = tapped([A, B], { [A]: file(25) });
@@ -182,7 +226,11 @@ describe('a file in place of the broadcast', () => {
   });
 
   test('is not what a broadcast with a made-up length is', async () => {
-    const radio = tapped([A], { [A]: { headers: { 'content-length': 2 ** 31 - 1 } } }, { trace: { closesAfter: 15 } });
+    const radio = tapped(
+      [A],
+      { [A]: { headers: { 'content-length': 2 ** 31 - 1 } } },
+      { trace: { closesAfter: 15 } },
+    );
     await radio.pass(60);
     expect([radio.shown, radio.jumps]).toEqual([['connecting', 'playing'], []]);
   });

@@ -4,7 +4,8 @@ import { playing, SimulatedRadio, station, urlOf } from './simulator/radio';
 const [A, B] = ['a', 'b'].map(urlOf);
 const HLS_URL = 'http://cdn.example/live.m3u8';
 const HLS = { body: '#EXTM3U\n#EXT-X-VERSION:3\n1.aac', playsAs: urlOf('segments') };
-const playerUrls = ({ network }) => network.requests.filter(({ byPlayer }) => byPlayer).map(({ url }) => url);
+const playerUrls = ({ network }) =>
+  network.requests.filter(({ byPlayer }) => byPlayer).map(({ url }) => url);
 
 async function playingDirectly(stations, sinksDo = 'missing') {
   const radio = new SimulatedRadio(stations, { usual: { titleAt: () => 'Artist A - Song B' } });
@@ -19,16 +20,25 @@ test.each([
   ['missing', 'No such module', 2],
   ['refuse', 'Permission denied', 2],
   ['are-never-read', 'makes no sound', 7],
-])('when sinks are "%s", the same tap goes on directly, as does the run', async (sinksDo, cause, seconds) => {
-  const radio = await playingDirectly(undefined, sinksDo);
-  expect(radio.secondsToSound).toBeLessThan(seconds);
-  expect([radio.shown, radio.title, radio.openUrls]).toEqual([['connecting', 'playing'], 'Artist A - Song B', [A]]);
-  expect(loggedEvents().findLast(({ text }) => text.includes('sink failed')).text).toContain(cause);
+])(
+  'when sinks are "%s", the same tap goes on directly, as does the run',
+  async (sinksDo, cause, seconds) => {
+    const radio = await playingDirectly(undefined, sinksDo);
+    expect(radio.secondsToSound).toBeLessThan(seconds);
+    expect([radio.shown, radio.title, radio.openUrls]).toEqual([
+      ['connecting', 'playing'],
+      'Artist A - Song B',
+      [A],
+    ]);
+    expect(loggedEvents().findLast(({ text }) => text.includes('sink failed')).text).toContain(
+      cause,
+    );
 
-  radio.tap('b');
-  expect(await radio.timeUntil(() => radio.phase === 'playing')).toBeLessThan(2);
-  expect([playerUrls(radio), radio.player.openSinks.size]).toEqual([[A, B], 0]);
-});
+    radio.tap('b');
+    expect(await radio.timeUntil(() => radio.phase === 'playing')).toBeLessThan(2);
+    expect([playerUrls(radio), radio.player.openSinks.size]).toEqual([[A, B], 0]);
+  },
+);
 
 test('one station that a working sink cannot play leaves the others on the feed', async () => {
   const radio = await playing();
@@ -50,7 +60,11 @@ test('a frame that the decoder refuses is skipped, on the same connection', asyn
 
 test.each([
   ['HLS', { [A]: HLS }, A],
-  ['a redirect to HLS', { [A]: { status: 302, headers: { location: HLS_URL } }, [HLS_URL]: HLS }, HLS_URL],
+  [
+    'a redirect to HLS',
+    { [A]: { status: 302, headers: { location: HLS_URL } }, [HLS_URL]: HLS },
+    HLS_URL,
+  ],
   ['Ogg', { [A]: { body: Buffer.alloc(4096, 'OggS\0'), playsAs: B } }, A],
 ])('%s goes to the player', async (_name, servers, playerUrl) => {
   const radio = new SimulatedRadio();
@@ -73,7 +87,9 @@ test('an answer that fetch rejects is offered to a player that reads more', asyn
 });
 
 test('HLS is the last resort of a station that the feed was carrying, and not for a tunnel', async () => {
-  const radio = await playing([station('a', { streamUrl: HLS_URL, alternateStreams: [{ url: A }] })]);
+  const radio = await playing([
+    station('a', { streamUrl: HLS_URL, alternateStreams: [{ url: A }] }),
+  ]);
   radio.network.change(HLS_URL, HLS);
   for (const seconds of [11, 12, 13, 14, 21, 23]) {
     radio.network.tunnel(seconds, { fatal: true });
@@ -91,7 +107,11 @@ test('a stream that the player cannot play is one failure in the try', async () 
   radio.network.change(urlOf('gone'), { status: 404 });
   radio.tap('a');
   await radio.pass(3);
-  expect([radio.isHearing(B), radio.player.isDirect, radio.shown]).toEqual([true, false, ['connecting', 'playing']]);
+  expect([radio.isHearing(B), radio.player.isDirect, radio.shown]).toEqual([
+    true,
+    false,
+    ['connecting', 'playing'],
+  ]);
 });
 
 test('sound returns after a long outage here too', async () => {

@@ -14,7 +14,11 @@ export const hears = (standin) =>
 /** The app on a phone, with stand-ins `a`, `b` and `c`. `options` are those of `a`. */
 export async function phoneWithStations(options = {}) {
   const servers = await startServers({
-    stations: { a: { title: 'Μαρινέλλα - Σταλιά σταλιά', ...options }, b: { codec: 'aac' }, c: { bitrateKbps: 64 } },
+    stations: {
+      a: { title: 'Μαρινέλλα - Σταλιά σταλιά', ...options },
+      b: { codec: 'aac' },
+      c: { bitrateKbps: 64 },
+    },
     env: { WATCH_MAX_KBPS: '0' },
   });
   const app = await startServices();

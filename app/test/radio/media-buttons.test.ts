@@ -1,6 +1,13 @@
 import { audioSystem } from '../support/fake-expo-audio';
 import { eventually, sleep, unlockPhone } from '../support/phone';
-import { hears, listening, lockAsThePlatformDoes, openRequests, phoneWithStations, testOn } from './listening';
+import {
+  hears,
+  listening,
+  lockAsThePlatformDoes,
+  openRequests,
+  phoneWithStations,
+  testOn,
+} from './listening';
 
 const lockScreen = (button) => audioSystem.controls.pressOnLockScreen(button);
 const headset = (button) => audioSystem.controls.pressOnHeadset(button);
@@ -27,7 +34,12 @@ test.each([
   lockAsThePlatformDoes();
   // Android's Previous only restarts a clip that has played for 3 s.
   await sleep(3200);
-  for (const [button, standin] of [['previous', c], ['next', a], ['next', b], ['previous', a]]) {
+  for (const [button, standin] of [
+    ['previous', c],
+    ['next', a],
+    ['next', b],
+    ['previous', a],
+  ]) {
     press(button);
     await hears(standin);
   }
@@ -42,33 +54,39 @@ test.each([
   await eventually(() => expect(audioSystem.controls.offered).toBe('pause'));
 });
 
-testOn('android')("a car's Stop holds, and Play works after it from the car and the app", async () => {
-  const phone = await listening();
-  lockAsThePlatformDoes();
-  headset('stop');
-  await expectToStayPaused(phone);
-  headset('play');
-  await hears(phone.a);
+testOn('android')(
+  "a car's Stop holds, and Play works after it from the car and the app",
+  async () => {
+    const phone = await listening();
+    lockAsThePlatformDoes();
+    headset('stop');
+    await expectToStayPaused(phone);
+    headset('play');
+    await hears(phone.a);
 
-  headset('stop');
-  await phone.reaches('paused');
-  unlockPhone();
-  phone.app.playback.resume();
-  await hears(phone.a);
-  await sleep(1500);
-  headset('next');
-  await hears(phone.b);
-});
+    headset('stop');
+    await phone.reaches('paused');
+    unlockPhone();
+    phone.app.playback.resume();
+    await hears(phone.a);
+    await sleep(1500);
+    headset('next');
+    await hears(phone.b);
+  },
+);
 
-testOn('android')('Stop holds in the first second too, when it reaches the other player', async () => {
-  const phone = await phoneWithStations();
-  phone.app.tap('a');
-  await hears(phone.a);
-  audioSystem.radio.stop();
-  await expectToStayPaused(phone);
-  headset('play');
-  await hears(phone.a);
-});
+testOn('android')(
+  'Stop holds in the first second too, when it reaches the other player',
+  async () => {
+    const phone = await phoneWithStations();
+    phone.app.tap('a');
+    await hears(phone.a);
+    audioSystem.radio.stop();
+    await expectToStayPaused(phone);
+    headset('play');
+    await hears(phone.a);
+  },
+);
 
 test("after a rebuffer, a headset's Pause and Play still reach the radio", async () => {
   const { a, reaches } = await listening(SHALLOW);
@@ -86,16 +104,19 @@ test("after a rebuffer, a headset's Pause and Play still reach the radio", async
 test.each([
   ['stalled', 'never-answers', 'Buffering'],
   ['retrying', 'not-found', 'Retrying'],
-])('while %s the lock screen says so and offers Pause, which holds', async (phase, fault, words) => {
-  const phone = await listening(SHALLOW);
-  lockAsThePlatformDoes();
-  phone.a.setFault(fault);
-  await phone.reaches(phase);
-  expect(audioSystem.controls.offered).toBe('pause');
-  expect(audioSystem.lockScreen.metadata.artist).toContain(words);
-  lockScreen('pause');
-  await expectToStayPaused(phone);
-});
+])(
+  'while %s the lock screen says so and offers Pause, which holds',
+  async (phase, fault, words) => {
+    const phone = await listening(SHALLOW);
+    lockAsThePlatformDoes();
+    phone.a.setFault(fault);
+    await phone.reaches(phase);
+    expect(audioSystem.controls.offered).toBe('pause');
+    expect(audioSystem.lockScreen.metadata.artist).toContain(words);
+    lockScreen('pause');
+    await expectToStayPaused(phone);
+  },
+);
 
 test.each([
   ['playing', null],

@@ -10,27 +10,33 @@ function expectSeamless(radio) {
   expect(radio.jumps).toEqual([]);
 }
 
-test.each([15, 20])('a server that closes every %i s gives no gap, and nothing twice', async (closesAfter) => {
-  const radio = await playing(undefined, { trace: { closesAfter } });
-  await radio.pass(110);
-  expectSeamless(radio);
-  expect(radio.urls.length).toBe(Math.ceil(120 / (closesAfter + 0.5)));
-});
+test.each([15, 20])(
+  'a server that closes every %i s gives no gap, and nothing twice',
+  async (closesAfter) => {
+    const radio = await playing(undefined, { trace: { closesAfter } });
+    await radio.pass(110);
+    expectSeamless(radio);
+    expect(radio.urls.length).toBe(Math.ceil(120 / (closesAfter + 0.5)));
+  },
+);
 
-test.each(['mp3', 'aac'])('100 drops of every kind leave %s with no repeat and no hole', async (codec) => {
-  const radio = await playing(undefined, { usual: { codec, kbps: 32, rhythmSeconds: 0.4 } });
-  const drops = [
-    () => radio.network.cut('closed'),
-    () => radio.network.cut('reset'),
-    () => radio.network.tunnel(0.5, { fatal: true }),
-  ];
-  for (let drop = 0; drop < 100; drop++) {
-    drops[drop % 3]();
-    await radio.pass(4.1 + (drop % 7) / 10, 0.1);
-  }
-  expectSeamless(radio);
-  expect(radio.urls).toHaveLength(101);
-});
+test.each(['mp3', 'aac'])(
+  '100 drops of every kind leave %s with no repeat and no hole',
+  async (codec) => {
+    const radio = await playing(undefined, { usual: { codec, kbps: 32, rhythmSeconds: 0.4 } });
+    const drops = [
+      () => radio.network.cut('closed'),
+      () => radio.network.cut('reset'),
+      () => radio.network.tunnel(0.5, { fatal: true }),
+    ];
+    for (let drop = 0; drop < 100; drop++) {
+      drops[drop % 3]();
+      await radio.pass(4.1 + (drop % 7) / 10, 0.1);
+    }
+    expectSeamless(radio);
+    expect(radio.urls).toHaveLength(101);
+  },
+);
 
 test('silence in the broadcast, where frames are all alike, does not fool the splice', async () => {
   const numbered = numberedAudio(A);
@@ -68,14 +74,17 @@ test('a server that sends every 5 s is soon left alone', async () => {
   expect([radio.urls.length, radio.openUrls.length]).toEqual([early, 1]);
 });
 
-test.each([true, false])('a change of network moves to a new connection unheard (the old one dies: %s)', async (dies) => {
-  const radio = await playing();
-  if (dies) radio.network.tunnel(0.01, { fatal: true });
-  radio.setOnline(true);
-  await radio.pass(10);
-  expectSeamless(radio);
-  expect(radio.network.requests.map(({ isOpen }) => isOpen)).toEqual([false, true]);
-});
+test.each([true, false])(
+  'a change of network moves to a new connection unheard (the old one dies: %s)',
+  async (dies) => {
+    const radio = await playing();
+    if (dies) radio.network.tunnel(0.01, { fatal: true });
+    radio.setOnline(true);
+    await radio.pass(10);
+    expectSeamless(radio);
+    expect(radio.network.requests.map(({ isOpen }) => isOpen)).toEqual([false, true]);
+  },
+);
 
 test('an old connection that wakes deepens the buffer, and hides the next tunnels', async () => {
   const radio = await playing();
@@ -106,7 +115,11 @@ describe.each([true, false])('a pre-roll (on a phone: %s)', (isPhone) => {
     radio.network.cut('reset');
     await radio.pass(30);
     expect(radio.secondsHeardOf('advert')).toBeCloseTo(6, 0);
-    expect([radio.shown, radio.jumps.length, radio.player.isDirect]).toEqual([['connecting', 'playing'], 1, false]);
+    expect([radio.shown, radio.jumps.length, radio.player.isDirect]).toEqual([
+      ['connecting', 'playing'],
+      1,
+      false,
+    ]);
     expect(radio.gapSeconds).toBeLessThan(isPhone ? 0.3 : 0.01);
   });
 });
@@ -138,7 +151,11 @@ test("the benchmark's traces end in sound, with little silence and good manners"
     const times = radio.network.requests.map(({ at }) => at);
     expect(Math.min(...times.slice(1).map((at, n) => at - times[n]))).toBeGreaterThan(0.99);
     expect(radio.network.link.mostOpen).toBeLessThanOrEqual(3);
-    expect([trace.id, radio.phase, radio.jumps.filter((jump) => jump < 0)]).toEqual([trace.id, 'playing', []]);
+    expect([trace.id, radio.phase, radio.jumps.filter((jump) => jump < 0)]).toEqual([
+      trace.id,
+      'playing',
+      [],
+    ]);
   }
   expect(avoidable).toBeLessThan(100);
 });

@@ -35,7 +35,7 @@ test('a logo that loads is shown on the lock screen', async () => {
 
 for (const route of ['through the feed', 'directly']) {
   testOn('ios')(`a start with no burst sounds as soon as there is audio, ${route}`, async () => {
-    const { app, a, reaches, shown } = await phoneWithStations({ burstBytes: 0 });
+    const { app, reaches, shown } = await phoneWithStations({ burstBytes: 0 });
     if (route === 'directly') tcpSockets.uninstall();
     app.tap('a');
     await reaches('playing');

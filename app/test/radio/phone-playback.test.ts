@@ -11,7 +11,9 @@ const artist = (app) => app.titles.store.getState().track?.artist;
 test('one connection gives the sound and the song, and Stop leaves nothing behind', async () => {
   const { app, a } = await listening({ charset: 'windows-1253' });
   expect([audioSystem.sounding, a.requests.length]).toEqual([[a.url], 1]);
-  expect(audioSystem.radio.requested).toEqual([expect.stringMatching(/^http:\/\/127.0.0.1:\d+\/[\w-]{36}$/)]);
+  expect(audioSystem.radio.requested).toEqual([
+    expect.stringMatching(/^http:\/\/127.0.0.1:\d+\/[\w-]{36}$/),
+  ]);
   expect(audioSystem.mode).toMatchObject({
     shouldPlayInBackground: true,
     playsInSilentMode: true,
@@ -43,7 +45,10 @@ test.each(['pls', 'm3u', 'redirect', 'web-page-for-browsers', 'odd-header'])(
 
 test("`ICY 200 OK` plays, directly where the phone's fetch rejects it", async () => {
   const { a, shown } = await listening({ fault: 'icy-status' });
-  expect([audioSystem.radio.uri === a.url, shown]).toEqual([!IS_ANDROID, ['connecting', 'playing']]);
+  expect([audioSystem.radio.uri === a.url, shown]).toEqual([
+    !IS_ANDROID,
+    ['connecting', 'playing'],
+  ]);
 });
 
 test('HLS goes to the player', async () => {
@@ -113,7 +118,9 @@ describe('with timers frozen', () => {
     lockPhone();
     await reaches('playing');
     expect([audioSystem.radio.uri, shown]).toEqual([a.url, ['connecting', 'playing']]);
-    expect(loggedEvents().findLast(({ text }) => text.includes('sink failed')).text).toContain(cause);
+    expect(loggedEvents().findLast(({ text }) => text.includes('sink failed')).text).toContain(
+      cause,
+    );
     await eventually(() => expect(artist(app)).toBe('Μαρινέλλα'));
 
     app.playback.next();

@@ -59,7 +59,8 @@ async function runSequence(phone, sequence) {
       isHushed = button === 'pause' || button === 'stop';
       // The word takes a moment to reach the app, and no finger is quicker than that.
       await sleep(200);
-      if (isHushed) await eventually(() => expect(phone.app.phase()).toMatch(/paused|idle|navailable/), 5000);
+      if (isHushed)
+        await eventually(() => expect(phone.app.phase()).toMatch(/paused|idle|navailable/), 5000);
     }
   }
   if (audioSystem.isInCall) await happen('call', 0);
@@ -70,8 +71,7 @@ async function runSequence(phone, sequence) {
 test('random buttons, calls and faults: no sound after the last word was Pause or Stop', async () => {
   const phone = await phoneWithStations();
   await fc.assert(
-    fc
-      .asyncProperty(steps, (sequence) => runSequence(phone, sequence)),
+    fc.asyncProperty(steps, (sequence) => runSequence(phone, sequence)),
     { seed: Number(process.env.SEED ?? 1940), numRuns: Number(process.env.RUNS ?? 16) },
   );
 }, 900_000);

@@ -55,12 +55,15 @@ function checkInvariants({ state, network, player }) {
   const toStations = [...network.open].filter(({ url }) => !url.includes('backend'));
   const isOn = wantsSound(phase);
   const broken = {
-    'another station is connected': toStations.some(({ url }) => !url.includes(`//${current?.id}.`)),
+    'another station is connected': toStations.some(
+      ({ url }) => !url.includes(`//${current?.id}.`),
+    ),
     'something outlived the wish for sound': !isOn && network.open.size + player.openSinks.size > 0,
     'connections pile up': toStations.length > 3 || network.open.size > 4,
     'sinks pile up': player.openSinks.size > 1,
     'the player is out of step': isOn !== ['waiting', 'loaded'].includes(player.content),
-    'the retry count is wrong': phase === 'retrying' ? !(retry >= 1 && retry <= 3) : retry !== undefined,
+    'the retry count is wrong':
+      phase === 'retrying' ? !(retry >= 1 && retry <= 3) : retry !== undefined,
   };
   const fault = Object.keys(broken).find((name) => broken[name]);
   if (fault) throw new Error(`${fault} (${phase})`);
@@ -103,6 +106,13 @@ test('10,000 random sequences: one station at most, no leak, and always a way ou
     { seed: 1821, numRuns: 10_000 },
   );
   expect([...seen]).toEqual(
-    expect.arrayContaining(['stalled', 'retrying 3', 'offline', 'stillTrying', 'unavailable', 'paused']),
+    expect.arrayContaining([
+      'stalled',
+      'retrying 3',
+      'offline',
+      'stillTrying',
+      'unavailable',
+      'paused',
+    ]),
   );
 });

@@ -22,7 +22,13 @@ describe('a station that never sounded', () => {
     expect(radio.state).toMatchObject({ phase: 'connecting', station: { id: 'a' } });
     await radio.pass(60);
     expect(gaps(radio)).toEqual([2, 4, 8]);
-    expect(radio.shown).toEqual(['connecting', 'retrying 1', 'retrying 2', 'retrying 3', 'unavailable']);
+    expect(radio.shown).toEqual([
+      'connecting',
+      'retrying 1',
+      'retrying 2',
+      'retrying 3',
+      'unavailable',
+    ]);
     expect(radio.player.content).toBe('parked');
   });
 
@@ -45,7 +51,14 @@ describe('a station that never sounded', () => {
   test('gets its three retries once the network is back', async () => {
     const radio = tapped({ fault: 'refuses' }, { trace: { gaps: [{ at: 0, seconds: 20 }] } });
     await radio.pass(60);
-    expect(radio.shown.slice(1)).toEqual(['offline', 'connecting', 'retrying 1', 'retrying 2', 'retrying 3', 'unavailable']);
+    expect(radio.shown.slice(1)).toEqual([
+      'offline',
+      'connecting',
+      'retrying 1',
+      'retrying 2',
+      'retrying 3',
+      'unavailable',
+    ]);
   });
 });
 
@@ -100,32 +113,38 @@ describe('a station that was sounding', () => {
 });
 
 describe('the network', () => {
-  test.each([false, true])('a 12 s tunnel every 25 s is never blamed on the station (fatal: %s)', async (fatal) => {
-    const radio = await playing();
-    for (let round = 0; round < 8; round++) {
-      radio.network.tunnel(12, { fatal });
-      await radio.pass(25);
-      expect(radio.phase).toBe('playing');
-    }
-    expect(radio.shown.join()).not.toMatch(BLAME);
-  });
+  test.each([false, true])(
+    'a 12 s tunnel every 25 s is never blamed on the station (fatal: %s)',
+    async (fatal) => {
+      const radio = await playing();
+      for (let round = 0; round < 8; round++) {
+        radio.network.tunnel(12, { fatal });
+        await radio.pass(25);
+        expect(radio.phase).toBe('playing');
+      }
+      expect(radio.shown.join()).not.toMatch(BLAME);
+    },
+  );
 
   test.each([
     ['a page', { body: '<html>Sign in</html>', headers: { 'content-type': 'text/html' } }],
     ['a 302', { status: 302, headers: { location: 'http://portal.example/sign-in' } }],
-  ])('a portal that answers everything with %s is "offline", and then sound', async (_name, portal) => {
-    const radio = await playing();
-    const { servers } = radio.network;
-    const before = [...servers];
-    radio.network.cut('reset');
-    for (const [url] of before) servers.set(url, portal);
-    servers.set('http://portal.example/sign-in', { body: '<html>Sign in</html>' });
-    await radio.pass(40);
-    expect(radio.phase).toBe('offline');
-    for (const [url, server] of before) servers.set(url, server);
-    expect(await radio.timeUntil(() => radio.phase === 'playing')).toBeLessThan(4);
-    expect(radio.shown.join()).not.toMatch(BLAME);
-  });
+  ])(
+    'a portal that answers everything with %s is "offline", and then sound',
+    async (_name, portal) => {
+      const radio = await playing();
+      const { servers } = radio.network;
+      const before = [...servers];
+      radio.network.cut('reset');
+      for (const [url] of before) servers.set(url, portal);
+      servers.set('http://portal.example/sign-in', { body: '<html>Sign in</html>' });
+      await radio.pass(40);
+      expect(radio.phase).toBe('offline');
+      for (const [url, server] of before) servers.set(url, server);
+      expect(await radio.timeUntil(() => radio.phase === 'playing')).toBeLessThan(4);
+      expect(radio.shown.join()).not.toMatch(BLAME);
+    },
+  );
 
   test('its return is followed at once', async () => {
     const radio = await playing();

@@ -24,10 +24,13 @@ test('the first title comes with the first sound, with our backend down and the 
   expect(radio.title).toBe(songAt(-4));
 });
 
-test.each([4, 16])('with a %i s burst, a title changes within 1 s of its song', async (burstSeconds) => {
-  const radio = await playing(undefined, { usual: { titleAt: songAt, burstSeconds } });
-  expect(Math.max(...(await mistimings(radio, 120)))).toBeLessThanOrEqual(1);
-});
+test.each([4, 16])(
+  'with a %i s burst, a title changes within 1 s of its song',
+  async (burstSeconds) => {
+    const radio = await playing(undefined, { usual: { titleAt: songAt, burstSeconds } });
+    expect(Math.max(...(await mistimings(radio, 120)))).toBeLessThanOrEqual(1);
+  },
+);
 
 test('mends and a deepened buffer neither shift a title nor bring an old one back', async () => {
   const trace = { closesAfter: 3.3, gaps: [{ at: 12, seconds: 2 }] };
@@ -49,7 +52,9 @@ test('a move to an address without titles clears the song, when its sound begins
 });
 
 test('a station that reports no song clears the title', async () => {
-  const radio = await playing(undefined, { usual: { titleAt: (time) => (time < 10 ? 'A - B' : '') } });
+  const radio = await playing(undefined, {
+    usual: { titleAt: (time) => (time < 10 ? 'A - B' : '') },
+  });
   expect(radio.title).toBe('A - B');
   await radio.pass(6);
   expect(radio.title).toBeUndefined();

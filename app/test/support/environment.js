@@ -11,7 +11,6 @@ module.exports = class extends NativeEnvironment {
   async setup() {
     await super.setup();
     this.global.outside = {
-      fetch,
       timers,
       loadServers: () =>
         (serverSide ??= importModule('tsx/esm/api').then(({ tsImport }) =>

@@ -52,15 +52,15 @@ export const audioSystem = {
   reset() {
     for (const player of this.players) player.release();
     Object.assign(this, {
- controls: new MediaControls(this),
-  mode: undefined,
-  isInCall: false,
-  isLocked: false,
-  fileSeconds: 2,
-  /** How long an event waits in the queue to JavaScript. */
-  eventDelayMs: 5,
-  statusReads: 0,
-});
+      controls: new MediaControls(this),
+      mode: undefined,
+      isInCall: false,
+      isLocked: false,
+      fileSeconds: 2,
+      /** How long an event waits in the queue to JavaScript. */
+      eventDelayMs: 5,
+      statusReads: 0,
+    });
   },
 };
 

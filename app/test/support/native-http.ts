@@ -34,7 +34,11 @@ export function nativeRequest(url, { method = 'GET', headers, acceptsIcy }, list
     const location = found.find(([name]) => name.toLowerCase() === 'location')?.[1];
     if (location) {
       socket.destroy();
-      cancel = nativeRequest(new URL(location, url).href, { method, headers, acceptsIcy }, listener);
+      cancel = nativeRequest(
+        new URL(location, url).href,
+        { method, headers, acceptsIcy },
+        listener,
+      );
       return;
     }
     listener.onHead({ status: Number(statusLine.split(' ')[1]), url, headers: found });

@@ -13,7 +13,10 @@ let areTimersFrozen = false;
 for (const kind of ['Timeout', 'Interval']) {
   globalThis[`set${kind}`] = (callback, ms, ...args) => {
     const fire = () => callback(...args);
-    const timer = timers[`set${kind}`](() => (areTimersFrozen ? overdue.set(timer, fire) : fire()), ms);
+    const timer = timers[`set${kind}`](
+      () => (areTimersFrozen ? overdue.set(timer, fire) : fire()),
+      ms,
+    );
     appTimers.add(timer);
     return timer;
   };

@@ -37,7 +37,8 @@ export class PlayerDownload {
     const onBytes = (bytes) => {
       const frames = reader.push(bytes).slice(0, 3);
       if (this.seconds === 0) {
-        const holds = ({ chunks }) => frames.some((frame) => Buffer.concat(chunks).includes(Buffer.from(frame.bytes)));
+        const holds = ({ chunks }) =>
+          frames.some((frame) => Buffer.concat(chunks).includes(Buffer.from(frame.bytes)));
         this.origin = downloads.find(holds)?.url ?? uri;
       }
       this.seconds = reader.seconds;

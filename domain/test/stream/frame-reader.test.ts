@@ -42,6 +42,18 @@ test('it finds its step again after garbage, and after a change of codec', () =>
   assert.deepEqual(readFrames(cut(stream, [100])), [...mp3, ...mp3, ...aac]);
 });
 
+test('a large ID3 tag is passed over, though its picture looks like frames', () => {
+  const picture = bytes(...aacFrames(400));
+  const size = [21, 14, 7, 0].map((shift) => (picture.length >> shift) & 0x7f);
+  const tag = bytes('ID3', [4, 0, 0, ...size], picture);
+  const frames = mp3Frames(5);
+  for (const chunkSize of [7, 1400]) {
+    const reader = new FrameReader();
+    const read = readFrames(cut(bytes(tag, ...frames, tag, ...frames), [chunkSize]), reader);
+    assert.deepEqual([read, reader.isOtherFormat], [[...frames, ...frames], false]);
+  }
+});
+
 test('the largest AAC frames are read', () => {
   const frames = Array.from({ length: 3 }, () => adtsFrame(8191));
   assert.deepEqual(readFrames(cut(bytes(...frames), [1000])), frames);

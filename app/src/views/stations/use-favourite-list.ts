@@ -15,10 +15,7 @@ interface FavouriteList {
 export function useFavouriteList(): FavouriteList {
   const { status, entries } = useStore(useServices().favourites.store);
   const text = useText(homeText);
-  const list = useMemo(
-    () => favouritesList(entries),
-    [entries],
-  );
+  const list = useMemo(() => favouritesList(entries), [entries]);
   const reasons = { loading: undefined, ready: text.noFavourites, failed: text.favouritesFailed };
   return { list, whyEmpty: reasons[status] };
 }

@@ -86,7 +86,11 @@ export function liveAnswer(url, server, wantsTitles, startedAt) {
   }
 
   return {
-    headers: { 'content-type': 'audio/mpeg', ...(interval < Infinity && { 'icy-metaint': interval }), ...server.headers },
+    headers: {
+      'content-type': 'audio/mpeg',
+      ...(interval < Infinity && { 'icy-metaint': interval }),
+      ...server.headers,
+    },
     take(now) {
       const parts = [];
       const add = (bytes) => {

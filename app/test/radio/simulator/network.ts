@@ -91,7 +91,9 @@ export class SimulatedNetwork {
           hasHead = true;
           const [head] = Buffer.from(bytes).toString('latin1').split('\r\n\r\n');
           const [statusLine, ...lines] = head.split('\r\n');
-          const headers = lines.map((line) => line.split(': ')).map(([name, value]) => [name.toLowerCase(), value]);
+          const headers = lines
+            .map((line) => line.split(': '))
+            .map(([name, value]) => [name.toLowerCase(), value]);
           listener.onHead(Number(statusLine.split(' ')[1]), Object.fromEntries(headers));
           bytes = bytes.subarray(head.length + 4);
         }
@@ -108,7 +110,9 @@ export class SimulatedNetwork {
     if (server.fault === 'hangs') return;
     if (server.fault === 'refuses') return connection.serverEnded('reset', this.now);
     const isLive = server.body === undefined && !server.status;
-    const answer = isLive ? liveAnswer(url, server, wantsTitles, this.now) : fixedAnswer(server, this.now);
+    const answer = isLive
+      ? liveAnswer(url, server, wantsTitles, this.now)
+      : fixedAnswer(server, this.now);
     exchange.answer = answer;
     const headers = Object.entries(answer.headers);
     const head = [`HTTP/1.0 ${server.status || 200} X`, ...headers.map((line) => line.join(': '))];
@@ -145,7 +149,8 @@ export class SimulatedNetwork {
         url,
         { wantsTitles: 'Icy-MetaData' in headers },
         {
-          onHead: (status, found) => resolve({ status, url, header: (name) => found[name] ?? null, body }),
+          onHead: (status, found) =>
+            resolve({ status, url, header: (name) => found[name] ?? null, body }),
           onBytes: push,
           onEnd,
         },

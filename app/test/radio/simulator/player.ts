@@ -78,7 +78,8 @@ export class SimulatedPlayer {
       {
         onHead: (status) => status === 200 || (source.error = `Status ${status}`),
         onBytes: source.add,
-        onEnd: (how) => (how === 'closed' ? (source.isComplete = true) : (source.error = 'Source error')),
+        onEnd: (how) =>
+          how === 'closed' ? (source.isComplete = true) : (source.error = 'Source error'),
       },
     );
     return source;
@@ -94,7 +95,8 @@ export class SimulatedPlayer {
 
     const played = Math.min(seconds, source.held - source.position);
     source.position += played;
-    while (source.frames[0]?.endsAt <= source.position + 1e-6) this.heard.push(source.frames.shift());
+    while (source.frames[0]?.endsAt <= source.position + 1e-6)
+      this.heard.push(source.frames.shift());
     source.isRunning = played === seconds;
     return played;
   }

@@ -58,7 +58,9 @@ export class SimulatedRadio {
       isScreenOff: () => this.isScreenOff,
       onBytes: (kind, count) => (this.bytes[kind] += count),
     });
-    this.playback.store.subscribe(({ phase, retry }) => this.shown.push(retry ? `${phase} ${retry}` : phase));
+    this.playback.store.subscribe(({ phase, retry }) =>
+      this.shown.push(retry ? `${phase} ${retry}` : phase),
+    );
   }
 
   get state() {
@@ -90,16 +92,23 @@ export class SimulatedRadio {
   }
 
   secondsHeardOf(name) {
-    const frames = this.player.heard.filter((frame) => originOf(frame).stream === streamNumber(name));
+    const frames = this.player.heard.filter(
+      (frame) => originOf(frame).stream === streamNumber(name),
+    );
     return frames.reduce((sum, { seconds }) => sum + seconds, 0);
   }
 
   isHearing(name) {
-    return this.phase === 'playing' && originOf(this.player.heard.at(-1)).stream === streamNumber(name);
+    return (
+      this.phase === 'playing' && originOf(this.player.heard.at(-1)).stream === streamNumber(name)
+    );
   }
 
   tap(id) {
-    this.playback.play(this.list.stations.find((one) => one.id === id), this.list);
+    this.playback.play(
+      this.list.stations.find((one) => one.id === id),
+      this.list,
+    );
   }
 
   /** As the system reports it. Connections don't survive. */
