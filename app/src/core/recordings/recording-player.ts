@@ -118,9 +118,13 @@ export class RecordingPlayer {
   }
 
   private setPlaying(isPlaying: boolean): void {
-    if (isPlaying) this.player?.play();
-    else this.player?.pause();
+    const { player } = this;
+    if (isPlaying) player?.play();
+    else player?.pause();
     this.store.setState({ isPlaying });
+    // The last event can be half a second old.
+    const seconds = isPlaying || this.seeking ? 0 : Math.floor(player?.currentTime ?? 0);
+    if (seconds > 0) this.store.setState({ seconds });
     this.keepPlace();
   }
 
