@@ -122,6 +122,9 @@ test('screens with sound, a recording and results on them are accessible too', a
   await stationButton(page, LONG_NAME).waitFor();
   await check('songs');
   await page.goto(`${url}/top-50`);
+  await page.getByText(/^On air now/).waitFor();
+  await check('song chart');
+  await page.getByRole('tab', { name: 'Videos' }).click();
   await button(page, 'Play all').click();
   await button(page, 'Next video').waitFor();
   await check('video');

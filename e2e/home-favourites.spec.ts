@@ -23,7 +23,7 @@ async function pickUp(page, id, distance) {
   const { x, y } = await handle(page, id).boundingBox();
   await page.mouse.move(x + 24, y + 24);
   await page.mouse.down();
-  await page.mouse.move(x + 24, y + 24 + distance, { steps: 30 });
+  await page.mouse.move(x + 24, y + 24 + distance, { steps: Math.ceil(distance / 6) });
 }
 
 test('no heart moves the grid: not the first, a long name, or the last one taken back', async ({

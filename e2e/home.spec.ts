@@ -78,7 +78,10 @@ test('with no cache a failure offers a retry, and with one the list stays', asyn
   startStack,
 }) => {
   const { url } = await startStack({ stations });
-  await page.route('**/stations', (route) => route.fulfill({ status: 500 }));
+  // If the check for a connection failed too, its recovery would load the list with no tap.
+  await page.route('**/stations', (route) =>
+    route.request().method() === 'GET' ? route.fulfill({ status: 500 }) : route.fallback(),
+  );
   await page.goto(url);
   await expect(page.getByText("The stations couldn't be loaded")).toBeVisible();
   await page.unrouteAll();

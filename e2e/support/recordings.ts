@@ -16,7 +16,8 @@ export async function recordUntil(page: Page, elapsed: string): Promise<void> {
   await page.waitForFunction(
     (time) => {
       const stop = document.querySelector<HTMLElement>('[aria-label="Stop recording"]');
-      if (!stop || stop.parentElement!.innerText < time) return false;
+      const timer = document.querySelector<HTMLElement>('[role="timer"]');
+      if (!stop || !timer || timer.innerText < time) return false;
       stop.click();
       return true;
     },

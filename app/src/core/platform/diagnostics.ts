@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import app from '../../../app.json';
 import { describePlatform } from './describe-platform';
 import { loggedEvents } from './event-log';
 
@@ -9,7 +9,7 @@ export function diagnosticsReport(): string {
       `${new Date(at).toISOString()} ${text}${times > 1 ? ` (${times} times)` : ''}`,
   );
   return [
-    `Greek Radio ${Constants.expoConfig?.version}`,
+    `Greek Radio ${app.expo.version}`,
     describePlatform(),
     `Written ${new Date().toISOString()}`,
     '',

@@ -58,7 +58,9 @@ export function MoveHandle({ station, place, count, drag }: Props): ReactNode {
           moves.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
         // In a browser, the end of a drag is also a click.
-        onPress={() => !drag.store.getState().held && showMenu(station.name, moves)}
+        onPress={() =>
+          drag.store.getState().held?.id !== station.id && showMenu(station.name, moves)
+        }
         style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
       >
         <Icon glyph={handleIcon} />
