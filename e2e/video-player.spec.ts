@@ -24,9 +24,7 @@ test('acceptance check 6: Watch video opens the player, and the radio pauses', a
 
   await expectVideo(page, 'samiotissa');
   await expectSilence(page);
-  await expect
-    .poll(() => standins.a.requests.filter(({ open, wantsMetadata }) => open && !wantsMetadata))
-    .toEqual([]);
+  await expect.poll(() => standins.a.requests.filter(({ open }) => open)).toEqual([]);
 
   await button(page, 'Back').click();
   await button(page, 'Resume radio').click();
