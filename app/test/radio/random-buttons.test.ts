@@ -72,6 +72,6 @@ test('random buttons, calls and faults: no sound after the last word was Pause o
   const phone = await phoneWithStations();
   await fc.assert(
     fc.asyncProperty(steps, (sequence) => runSequence(phone, sequence)),
-    { seed: Number(process.env.SEED ?? 1940), numRuns: Number(process.env.RUNS ?? 16) },
+    { seed: 1940, numRuns: 16 },
   );
-}, 900_000);
+});

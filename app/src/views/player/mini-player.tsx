@@ -1,6 +1,6 @@
 import type { Station } from '@greek-radio/domain/models/station';
 import { router, useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -33,7 +33,7 @@ function useExpandPlayer(): () => void {
 }
 
 /** Shows the recording that has the sound, else the station. Hidden with neither. */
-export function MiniPlayer(): ReactNode {
+export const MiniPlayer = memo(function MiniPlayer(): ReactNode {
   const { playback, recordingLibrary, recordingPlayer } = useServices();
   const station = useStore(playback.store, (state) => state.station);
   const recordingId = useStore(recordingPlayer.store, (state) => state.id);
@@ -54,7 +54,7 @@ export function MiniPlayer(): ReactNode {
       )}
     </View>
   );
-}
+});
 
 function Radio({ station, isOneRow }: { station: Station; isOneRow: boolean }): ReactNode {
   const { width } = useWindowDimensions();

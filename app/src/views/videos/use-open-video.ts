@@ -7,7 +7,8 @@ import { useVideoPlayer, type VideoPlayer } from './video-player';
 function open(player: VideoPlayer, params: Record<string, string>, video?: VideoResult): void {
   player.withSound(() => {
     if (video) player.session.play(video, { list: 'artist', videos: [video] });
-    router.navigate({ pathname: '/video', params });
+    // In a browser the page shares our thread, and would get its order only after the drawing.
+    setTimeout(() => router.navigate({ pathname: '/video', params }));
   });
 }
 

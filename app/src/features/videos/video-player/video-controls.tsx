@@ -6,7 +6,7 @@ import playIcon from '@iconify-icons/ic/round-play-arrow';
 import replayIcon from '@iconify-icons/ic/round-replay';
 import nextIcon from '@iconify-icons/ic/round-skip-next';
 import previousIcon from '@iconify-icons/ic/round-skip-previous';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -59,7 +59,11 @@ function Progress({ session }: Pick<Props, 'session'>): ReactNode {
   );
 }
 
-export function VideoControls({ session, video, fullScreen }: Props): ReactNode {
+export const VideoControls = memo(function VideoControls({
+  session,
+  video,
+  fullScreen,
+}: Props): ReactNode {
   const { colors } = useAppTheme();
   const text = useText(videosText);
   const isEmbedded = useStore(session.store, (now) => now.embedded);
@@ -115,7 +119,7 @@ export function VideoControls({ session, video, fullScreen }: Props): ReactNode 
       )}
     </View>
   );
-}
+});
 
 /** Dark in either scheme, and clear of the system's bars. */
 export function FullScreenControls(props: Props): ReactNode {
