@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import {
   expectVideo,
   libraryOf,
-  openNowPlaying,
+  listenInFullPlayer,
   videoPosition,
   watchSongOnAir,
 } from './support/videos';
@@ -104,7 +104,7 @@ test('Now Playing says beforehand that a song has no video, and the tap still op
     stations: { a: { title: 'Δείγμα Αιγαίου - Άλλο τραγούδι [6l6]' } },
   });
   const warning = page.getByText('This song has no video yet');
-  await openNowPlaying(page, url);
+  await listenInFullPlayer(page, url);
   await expect.soft(warning).toBeVisible();
   await button(page, 'Watch video').click();
   const verdict = page.getByRole('status').filter({ hasText: 'No video found' });

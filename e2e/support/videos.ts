@@ -48,7 +48,7 @@ export async function expectNoVideo(page: Page): Promise<void> {
   await expect.poll(() => advancingSource(page), { intervals: [0] }).toBeNull();
 }
 
-export async function openNowPlaying(page: Page, url: string, id = 'a'): Promise<void> {
+export async function listenInFullPlayer(page: Page, url: string, id = 'a'): Promise<void> {
   await page.goto(url);
   await stationButton(page, `Stand-in ${id}`).click();
   await expectSound(page);
@@ -56,7 +56,7 @@ export async function openNowPlaying(page: Page, url: string, id = 'a'): Promise
 }
 
 export async function watchSongOnAir(page: Page, url: string, id?: string): Promise<void> {
-  await openNowPlaying(page, url, id);
+  await listenInFullPlayer(page, url, id);
   await button(page, 'Watch video').click();
 }
 
