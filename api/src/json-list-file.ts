@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { inSlices } from './in-slices';
 import { parseEntry } from './list-entry';
 import { OperatorError } from './operator-error';
+import { parseJsonArray } from './parse-json-array';
 
 export const MAX_FILE_BYTES = 20_000_000;
 export const MAX_ENTRIES = 20_000;
@@ -77,15 +78,15 @@ async function readArray(file: string): Promise<unknown[]> {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
   if (text.trim() === '') throw new Error('it is empty');
   await letOthersRun();
-  const content = parseJson(text);
-  if (!Array.isArray(content)) throw new Error('it must hold a JSON array, [ ... ]');
+  const content = await parseJson(text);
+  if (!content) throw new Error('it must hold a JSON array, [ ... ]');
   if (content.length > MAX_ENTRIES) throw new Error(`it has over ${MAX_ENTRIES} entries`);
   return content;
 }
 
-function parseJson(text: string): unknown {
+async function parseJson(text: string): Promise<unknown[] | undefined> {
   try {
-    return JSON.parse(text);
+    return await parseJsonArray(text);
   } catch (error) {
     const { message } = error as SyntaxError;
     // For this commonest slip, the parser's own message gives no line.
