@@ -5,8 +5,16 @@ import { inSlices } from './in-slices';
 /** It hands back text, since receiving the objects would take as long as parsing them. */
 const SPLIT_INTO_ENTRIES = `
   const { parentPort, workerData } = require('node:worker_threads');
+  function asText(entry) {
+    try {
+      return JSON.stringify(entry);
+    } catch {
+      // Nested thousands deep. As null it is skipped and named, like any other bad entry.
+      return 'null';
+    }
+  }
   const content = JSON.parse(workerData);
-  parentPort.postMessage(Array.isArray(content) && content.map((entry) => JSON.stringify(entry)));
+  parentPort.postMessage(Array.isArray(content) && content.map(asText));
 `;
 
 /** `JSON.parse` that holds up no request. Undefined if the text is JSON, but no array. */
