@@ -1,5 +1,4 @@
 import { readFile, stat } from 'node:fs/promises';
-import { setTimeout as letOthersRun } from 'node:timers/promises';
 import { getSystemErrorMap } from 'node:util';
 import type { z } from 'zod';
 import { inSlices } from './in-slices';
@@ -77,7 +76,6 @@ async function readArray(file: string): Promise<unknown[]> {
 
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
   if (text.trim() === '') throw new Error('it is empty');
-  await letOthersRun();
   const content = await parseJson(text);
   if (!content) throw new Error('it must hold a JSON array, [ ... ]');
   if (content.length > MAX_ENTRIES) throw new Error(`it has over ${MAX_ENTRIES} entries`);
@@ -86,7 +84,8 @@ async function readArray(file: string): Promise<unknown[]> {
 
 async function parseJson(text: string): Promise<unknown[] | undefined> {
   try {
-    return await parseJsonArray(text);
+    // One entry past the limit is enough to refuse the file.
+    return await parseJsonArray(text, MAX_ENTRIES + 1);
   } catch (error) {
     const { message } = error as SyntaxError;
     // For this commonest slip, the parser's own message gives no line.

@@ -13,13 +13,17 @@ const SPLIT_INTO_ENTRIES = `
       return 'null';
     }
   }
-  const content = JSON.parse(workerData);
-  parentPort.postMessage(Array.isArray(content) && content.map(asText));
+  const content = JSON.parse(workerData.text);
+  parentPort.postMessage(Array.isArray(content) && content.slice(0, workerData.limit).map(asText));
 `;
 
-/** `JSON.parse` that holds up no request. Undefined if the text is JSON, but no array. */
-export async function parseJsonArray(text: string): Promise<unknown[] | undefined> {
-  const worker = new Worker(SPLIT_INTO_ENTRIES, { eval: true, execArgv: [], workerData: text });
+/** An array's first `limit` entries, parsed without holding up a request. Undefined for other JSON. */
+export async function parseJsonArray(text: string, limit: number): Promise<unknown[] | undefined> {
+  const worker = new Worker(SPLIT_INTO_ENTRIES, {
+    eval: true,
+    execArgv: [],
+    workerData: { text, limit },
+  });
   const [texts] = (await once(worker, 'message')) as [string[] | false];
   if (!texts) return undefined;
   const entries: unknown[] = [];
